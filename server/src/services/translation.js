@@ -1,0 +1,16 @@
+import { createRequire } from 'node:module';
+import { matchLanguage } from '@perron/locales/languages';
+import { createTranslators } from '@perron/locales/translator';
+
+const require = createRequire(import.meta.url);
+const translators = createTranslators((tag) => require(`@perron/locales/${tag}.json`));
+
+/** Returns i18next's `t` for `language`, or for English if it is unsupported. `t` escapes nothing. */
+export function getTranslator(language) {
+  return translators.getTranslator(matchLanguage(language));
+}
+
+/** Returns the date, duration, distance and price formatters for `language`. */
+export function getFormatters(language) {
+  return translators.getFormatters(matchLanguage(language));
+}
