@@ -1,0 +1,3 @@
+export function setUpPayments(_devParts) {
+  return {};
+}

@@ -1,0 +1,3 @@
+export function setUpPlaces(_devParts) {
+  return {};
+}

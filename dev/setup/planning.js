@@ -1,0 +1,3 @@
+export function setUpPlanning(_devParts) {
+  return {};
+}

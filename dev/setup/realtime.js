@@ -1,0 +1,3 @@
+export function setUpRealtime(_devParts) {
+  return {};
+}

@@ -1,0 +1,3 @@
+export function setUpSupport(_devParts) {
+  return {};
+}

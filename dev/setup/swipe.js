@@ -1,0 +1,3 @@
+export function setUpSwipe(_devParts) {
+  return {};
+}

@@ -1,0 +1,1 @@
+export const SWIPE_ERROR_STATUSES = {};

@@ -1,0 +1,3 @@
+export function createPaymentProvider(_parts) {
+  return null;
+}

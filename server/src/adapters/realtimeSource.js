@@ -1,0 +1,3 @@
+export function createRealtimeSource(_parts) {
+  return null;
+}

@@ -1,0 +1,3 @@
+export function createSharedSource(_parts) {
+  return null;
+}

@@ -1,0 +1,3 @@
+export function createTimetableSource(_parts) {
+  return null;
+}

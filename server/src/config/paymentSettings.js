@@ -1,0 +1,3 @@
+export const paymentSettings = {};
+
+export const paymentAdapterSettings = {};

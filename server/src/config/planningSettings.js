@@ -1,0 +1,3 @@
+export const planningSettings = {};
+
+export const planningAdapterSettings = {};

@@ -1,0 +1,3 @@
+export const sharedSettings = {};
+
+export const sharedAdapterSettings = {};

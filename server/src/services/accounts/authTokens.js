@@ -1,0 +1,43 @@
+import { createHash, randomBytes } from 'node:crypto';
+import { addHours } from 'date-fns/addHours';
+import { and, eq, gt, isNull, lte } from 'drizzle-orm';
+import { authTokens } from '../../models/authTokens.js';
+import { users } from '../../models/users.js';
+
+const TOKEN_BYTE_LENGTH = 32;
+const TOKEN_LIFETIME_HOURS = 90 * 24;
+
+function hashToken(token) {
+  return createHash('sha256').update(token).digest('base64url');
+}
+
+export async function issueAuthToken({ database, clock }, userId) {
+  const token = randomBytes(TOKEN_BYTE_LENGTH).toString('base64url');
+  const expiresAt = addHours(clock.now(), TOKEN_LIFETIME_HOURS);
+  await database.insert(authTokens).values({ tokenHash: hashToken(token), userId, expiresAt });
+  return token;
+}
+
+/** Returns the user that `token` belongs to, or null if it is unknown, expired or revoked. */
+export async function findUserByToken({ database, clock }, token) {
+  const [row] = await database
+    .select({ user: users })
+    .from(authTokens)
+    .innerJoin(users, eq(users.id, authTokens.userId))
+    .where(
+      and(
+        eq(authTokens.tokenHash, hashToken(token)),
+        gt(authTokens.expiresAt, clock.now()),
+        isNull(users.deletedAt),
+      ),
+    );
+  return row?.user ?? null;
+}
+
+export async function revokeAuthToken({ database }, token) {
+  await database.delete(authTokens).where(eq(authTokens.tokenHash, hashToken(token)));
+}
+
+export async function deleteExpiredAuthTokens({ database, clock }) {
+  await database.delete(authTokens).where(lte(authTokens.expiresAt, clock.now()));
+}

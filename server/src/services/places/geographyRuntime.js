@@ -1,0 +1,3 @@
+export function createGeographyRuntime(_context) {
+  return { async start() {}, async close() {} };
+}

@@ -1,0 +1,3 @@
+export function createPlanningRuntime(_context) {
+  return { async start() {}, async close() {}, isReady: () => true };
+}

@@ -1,0 +1,3 @@
+export function createSharedTransportRuntime(_context) {
+  return { async start() {}, async close() {} };
+}
