@@ -1,0 +1,88 @@
+import { getDistanceMeters } from '@perron/rules/geometry';
+import { MICRODEGREES } from './constants.js';
+
+const METERS_PER_DEGREE = 111_195;
+const MAX_STOP_OFFSET_METERS = 1000;
+
+/** Projects a shape on a plane in metres, with the cumulative length at each point. */
+function projectShape(shapes, shapeIndex) {
+  const start = shapes.starts[shapeIndex];
+  const count = shapes.starts[shapeIndex + 1] - start;
+  const middleLat = shapes.lats[start + (count >> 1)] / MICRODEGREES;
+  const xScale = METERS_PER_DEGREE * Math.cos((middleLat * Math.PI) / 180);
+  const [xs, ys, lengths] = [0, 1, 2].map(() => new Float64Array(count));
+  for (let index = 0; index < count; index++) {
+    xs[index] = (shapes.lons[start + index] / MICRODEGREES) * xScale;
+    ys[index] = (shapes.lats[start + index] / MICRODEGREES) * METERS_PER_DEGREE;
+    if (index === 0) continue;
+    const segmentLength = Math.hypot(xs[index] - xs[index - 1], ys[index] - ys[index - 1]);
+    lengths[index] = lengths[index - 1] + segmentLength;
+  }
+  return { start, segmentCount: count - 1, xScale, xs, ys, lengths };
+}
+
+/** Returns how far `stop` is from `segment`, and how far along the line its projection lies. */
+function projectStop({ xScale, xs, ys, lengths }, segment, stop) {
+  const x = stop.lon * xScale - xs[segment];
+  const y = stop.lat * METERS_PER_DEGREE - ys[segment];
+  const dx = xs[segment + 1] - xs[segment];
+  const dy = ys[segment + 1] - ys[segment];
+  const fraction = Math.min(1, Math.max(0, (x * dx + y * dy) / (dx * dx + dy * dy || 1)));
+  return {
+    offset: Math.sqrt((x - fraction * dx) ** 2 + (y - fraction * dy) ** 2),
+    length: lengths[segment] + fraction * (lengths[segment + 1] - lengths[segment]),
+  };
+}
+
+/**
+ * Assigns a segment to each stop, in order, minimising the summed offsets. The nearest segment
+ * alone would pick the wrong pass where a line uses a street twice.
+ */
+function assignSegments(line, stops) {
+  const { segmentCount } = line;
+  // costs[s] and choices[stop][s] hold the optimum when the stop is on segment s or earlier.
+  const costs = new Float64Array(segmentCount);
+  const choices = stops.map((stop) => {
+    const bestSegments = new Uint32Array(segmentCount);
+    for (let segment = 0; segment < segmentCount; segment++) {
+      const cost = costs[segment] + projectStop(line, segment, stop).offset;
+      const isBest = segment === 0 || cost < costs[segment - 1];
+      costs[segment] = isBest ? cost : costs[segment - 1];
+      bestSegments[segment] = isBest ? segment : bestSegments[segment - 1];
+    }
+    return bestSegments;
+  });
+
+  const segments = new Array(stops.length);
+  let segment = segmentCount - 1;
+  for (let position = stops.length - 1; position >= 0; position--) {
+    segment = choices[position][segment];
+    segments[position] = segment;
+  }
+  return segments;
+}
+
+/**
+ * Locates `stops` on a shape: per stop, its `length` along the shape and the `pointIndex` of the
+ * next shape point. Returns null if the shape does not pass the stops.
+ */
+export function matchShape(shapes, shapeIndex, stops) {
+  const line = projectShape(shapes, shapeIndex);
+  if (line.segmentCount < 1) return null;
+  const matches = assignSegments(line, stops).map((segment, position) => ({
+    ...projectStop(line, segment, stops[position]),
+    pointIndex: line.start + segment + 1,
+  }));
+  return matches.every((match) => match.offset <= MAX_STOP_OFFSET_METERS) ? matches : null;
+}
+
+/** Returns cumulative metres at each stop. No hop is shorter than its straight line. */
+export function measureStops(stops, matches) {
+  let meters = 0;
+  return stops.map((stop, position) => {
+    if (position === 0) return 0;
+    const shapeMeters = matches ? matches[position].length - matches[position - 1].length : 0;
+    meters += Math.max(shapeMeters, getDistanceMeters(stops[position - 1], stop));
+    return Math.round(meters);
+  });
+}
