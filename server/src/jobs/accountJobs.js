@@ -1,1 +1,11 @@
-export const accountJobs = [];
+import { deleteExpiredAuthTokens } from '../services/accounts/authTokens.js';
+import { deleteExpiredSignInCodes } from '../services/accounts/signInCodes.js';
+import { deleteExpiredRateLimits } from '../services/rateLimits.js';
+
+const HOURLY = '17 * * * *';
+
+export const accountJobs = [
+  { name: 'delete-expired-sign-in-codes', schedule: HOURLY, run: deleteExpiredSignInCodes },
+  { name: 'delete-expired-auth-tokens', schedule: HOURLY, run: deleteExpiredAuthTokens },
+  { name: 'delete-expired-rate-limits', schedule: HOURLY, run: deleteExpiredRateLimits },
+];

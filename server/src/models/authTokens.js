@@ -8,7 +8,7 @@ export const authTokens = pgTable(
     tokenHash: text().primaryKey(),
     userId: uuid()
       .notNull()
-      .references(() => users.id),
+      .references(() => users.id, { onDelete: 'cascade' }),
     expiresAt: instant().notNull(),
   },
   (table) => [

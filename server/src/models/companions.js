@@ -9,7 +9,7 @@ export const companions = pgTable(
     id: uuid().primaryKey().defaultRandom(),
     userId: uuid()
       .notNull()
-      .references(() => users.id),
+      .references(() => users.id, { onDelete: 'cascade' }),
     name: text().notNull(),
     birthDate: date().notNull(),
     createdAt: instant().notNull(),

@@ -1,6 +1,6 @@
 import { createHash, randomBytes } from 'node:crypto';
 import { addHours } from 'date-fns/addHours';
-import { and, eq, gt, isNull, lte } from 'drizzle-orm';
+import { and, eq, gt, lte } from 'drizzle-orm';
 import { authTokens } from '../../models/authTokens.js';
 import { users } from '../../models/users.js';
 
@@ -24,13 +24,7 @@ export async function findUserByToken({ database, clock }, token) {
     .select({ user: users })
     .from(authTokens)
     .innerJoin(users, eq(users.id, authTokens.userId))
-    .where(
-      and(
-        eq(authTokens.tokenHash, hashToken(token)),
-        gt(authTokens.expiresAt, clock.now()),
-        isNull(users.deletedAt),
-      ),
-    );
+    .where(and(eq(authTokens.tokenHash, hashToken(token)), gt(authTokens.expiresAt, clock.now())));
   return row?.user ?? null;
 }
 

@@ -1,10 +1,6 @@
-import { and, eq, isNull } from 'drizzle-orm';
+import { eq } from 'drizzle-orm';
 import { ApiError } from '../../ApiError.js';
 import { users } from '../../models/users.js';
-
-function matchActiveUser(userId) {
-  return and(eq(users.id, userId), isNull(users.deletedAt));
-}
 
 /** Returns the user with `email`. `profile` applies only if the user has to be created. */
 export async function findOrCreateUser({ database, clock }, { email, ...profile }) {
@@ -19,21 +15,13 @@ export async function findOrCreateUser({ database, clock }, { email, ...profile 
 
 /** Locks the user's row until `transaction` ends, which serializes it with account deletion. */
 export async function lockUser(transaction, userId) {
-  const [user] = await transaction
-    .select()
-    .from(users)
-    .where(matchActiveUser(userId))
-    .for('no key update');
+  const [user] = await transaction.select().from(users).where(eq(users.id, userId)).for('update');
   if (!user) throw new ApiError('unauthorized');
   return user;
 }
 
 export async function updateProfile({ database }, userId, changes) {
-  const [user] = await database
-    .update(users)
-    .set(changes)
-    .where(matchActiveUser(userId))
-    .returning();
+  const [user] = await database.update(users).set(changes).where(eq(users.id, userId)).returning();
   if (!user) throw new ApiError('unauthorized');
   return user;
 }

@@ -1,0 +1,54 @@
+import { codeRequestSchema, createProfileSchema, tokenRequestSchema } from '@perron/rules/accounts';
+import { getBearerToken } from '../middlewares/requireUser.js';
+import { revokeAuthToken } from '../services/accounts/authTokens.js';
+import { requestSignInCode, signInWithCode } from '../services/accounts/signIn.js';
+import { updateProfile } from '../services/accounts/users.js';
+
+function serializeUser({
+  id,
+  email,
+  displayName,
+  birthDate,
+  language,
+  paymentCustomerId,
+  createdAt,
+}) {
+  return {
+    id,
+    authUid: email,
+    email,
+    displayName,
+    birthDate,
+    language,
+    paymentCustomerId,
+    createdAt,
+  };
+}
+
+export async function postCode(req, res) {
+  await requestSignInCode(req.context, {
+    ...codeRequestSchema.parse(req.body),
+    clientAddress: req.ip,
+  });
+  res.sendStatus(204);
+}
+
+export async function postToken(req, res) {
+  const request = { ...tokenRequestSchema.parse(req.body), clientAddress: req.ip };
+  const { token, user } = await signInWithCode(req.context, request);
+  res.set('Cache-Control', 'no-store').json({ token, user: serializeUser(user) });
+}
+
+export async function deleteToken(req, res) {
+  await revokeAuthToken(req.context, getBearerToken(req));
+  res.sendStatus(204);
+}
+
+export function getProfile(req, res) {
+  res.json({ user: serializeUser(req.user) });
+}
+
+export async function patchProfile({ context, user, body }, res) {
+  const changes = createProfileSchema(context.clock.now()).parse(body);
+  res.json({ user: serializeUser(await updateProfile(context, user.id, changes)) });
+}
