@@ -1,6 +1,7 @@
 export const TRANSIT_MODES = ['train', 'metro', 'tram', 'bus', 'ferry'];
 export const PREFERENCES = ['fastest', 'cheapest', 'greenest'];
 
+const MINUTE_MS = 60_000;
 const SORT_KEYS = {
   fastest: (journey) => journey.durationMin,
   cheapest: (journey) => journey.priceCents ?? Number.MAX_SAFE_INTEGER,
@@ -15,7 +16,17 @@ export function getRides(journey) {
   return journey.legs.filter(isRide);
 }
 
-/** Sorts by `preference`, then fewest transfers, then departure. Unpriced journeys are dearest. */
+export function getLegMinutes(leg) {
+  return Math.ceil((Date.parse(leg.arriveAt) - Date.parse(leg.departAt)) / MINUTE_MS);
+}
+
+/** Compares displayed clock minutes, so that planned time plus delay equals the expected time. */
+export function getDelayMinutes(plannedAt, expectedAt) {
+  const getClockMinute = (instant) => Math.floor(Date.parse(instant) / MINUTE_MS);
+  return getClockMinute(expectedAt) - getClockMinute(plannedAt);
+}
+
+/** Sorts by `preference`, then fewest transfers, then departure. Unpriced journeys sort last. */
 export function sortJourneys(journeys, preference) {
   const getSortKey = SORT_KEYS[preference];
   return [...journeys].sort(

@@ -1,0 +1,38 @@
+import { QueryClientProvider } from '@tanstack/react-query';
+import { useEffect, useState } from 'react';
+import { GestureHandlerRootView } from 'react-native-gesture-handler';
+import { queryClient } from './src/api/queryClient';
+import DirectionView from './src/components/DirectionView';
+import ToastHost from './src/components/ToastHost';
+import { DeviceContext } from './src/device/DeviceContext';
+import { initializeApp } from './src/initializeApp';
+import RootNavigator from './src/navigation/RootNavigator';
+
+/** `device` holds the phone's services; the entry point builds it. */
+export default function App({ device }) {
+  const [isReady, setIsReady] = useState(false);
+
+  useEffect(() => {
+    initializeApp(device)
+      .catch((error) => device.crashReports.captureError(error))
+      .then(() => {
+        setIsReady(true);
+        device.splashScreen.hide();
+      });
+  }, [device]);
+
+  if (!isReady) return null;
+
+  return (
+    <DeviceContext value={device}>
+      <QueryClientProvider client={queryClient}>
+        <GestureHandlerRootView>
+          <DirectionView>
+            <RootNavigator />
+            <ToastHost />
+          </DirectionView>
+        </GestureHandlerRootView>
+      </QueryClientProvider>
+    </DeviceContext>
+  );
+}

@@ -1,0 +1,21 @@
+import { StyleSheet, View } from 'react-native';
+import { RADIUS } from '../theme/metrics';
+import { TONES } from '../theme/tones';
+import { useTheme } from '../theme/useTheme';
+import Icon from './Icon';
+
+export default function IconCircle({ icon, tone = 'neutral', size = 36 }) {
+  const { colors } = useTheme();
+  const { background, foreground } = TONES[tone];
+  return (
+    <View
+      style={[styles.circle, { width: size, height: size, backgroundColor: colors[background] }]}
+    >
+      <Icon name={icon} size={size / 2} color={foreground} />
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  circle: { alignItems: 'center', justifyContent: 'center', borderRadius: RADIUS.pill },
+});

@@ -1,0 +1,17 @@
+import { Pressable, StyleSheet } from 'react-native';
+
+export default function Touchable({ role = 'button', disabled = false, style, ...pressableProps }) {
+  return (
+    <Pressable
+      role={role}
+      disabled={disabled}
+      style={({ pressed }) => [style, pressed && styles.pressed, disabled && styles.disabled]}
+      {...pressableProps}
+    />
+  );
+}
+
+const styles = StyleSheet.create({
+  pressed: { opacity: 0.7 },
+  disabled: { opacity: 0.45 },
+});

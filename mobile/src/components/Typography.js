@@ -1,0 +1,37 @@
+import { Platform, StyleSheet, Text } from 'react-native';
+import { getFontFamily } from '../i18n/fonts';
+import { useLanguage } from '../i18n/useLanguage';
+import { TEXT_VARIANTS } from '../theme/textVariants';
+import { useTheme } from '../theme/useTheme';
+
+/** `color` is a theme token name; `tabular` gives times and prices fixed-width digits. */
+export default function Typography({
+  variant = 'body',
+  color = 'text',
+  weight = TEXT_VARIANTS[variant].weight,
+  align = 'start',
+  tabular = false,
+  style,
+  ...textProps
+}) {
+  const { colors } = useTheme();
+  const { tag } = useLanguage();
+  const { fontSize, lineHeight } = TEXT_VARIANTS[variant];
+  const fontFamily = getFontFamily(tag, weight, textProps.children);
+  const font = { fontSize, lineHeight, fontFamily, color: colors[color] };
+  return (
+    <Text
+      style={[styles.text, styles[align], font, tabular && styles.tabular, style]}
+      {...textProps}
+    />
+  );
+}
+
+const styles = StyleSheet.create({
+  text: { flexShrink: 1 },
+  // React Native mirrors `left` and `right` in a right-to-left layout; CSS does not.
+  start: { textAlign: Platform.select({ native: 'left', default: 'start' }) },
+  end: { textAlign: Platform.select({ native: 'right', default: 'end' }) },
+  center: { textAlign: 'center' },
+  tabular: { fontVariant: ['tabular-nums'] },
+});

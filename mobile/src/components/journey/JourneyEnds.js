@@ -1,0 +1,35 @@
+import { StyleSheet, View } from 'react-native';
+import { useFormatters } from '../../i18n/useFormatters';
+import Icon from '../Icon';
+import Row from '../Row';
+import Typography from '../Typography';
+
+/** Origin and destination, each with its pin and time. */
+export default function JourneyEnds({ fromLabel, toLabel, departAt, arriveAt }) {
+  const { formatTime } = useFormatters();
+  const ends = [
+    { label: fromLabel, instant: departAt, color: 'primaryIcon' },
+    { label: toLabel, instant: arriveAt, color: 'accentIcon' },
+  ];
+  return (
+    <View style={styles.ends}>
+      {ends.map(({ label, instant, color }) => (
+        <Row key={color}>
+          <Icon name="location" size={18} color={color} />
+          <Typography variant="label" style={styles.label}>
+            {label}
+          </Typography>
+          <Typography tabular variant="label" style={styles.time}>
+            {formatTime(instant)}
+          </Typography>
+        </Row>
+      ))}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  ends: { gap: 8 },
+  label: { flex: 1 },
+  time: { flexShrink: 0 },
+});

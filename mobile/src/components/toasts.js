@@ -1,0 +1,13 @@
+import { AccessibilityInfo } from 'react-native';
+import Toast from 'react-native-toast-message';
+import { getErrorMessage } from '../api/errors';
+
+/** `type` is `success` or `error`. */
+export function showToast(message, type = 'success') {
+  Toast.show({ type, text1: message });
+  AccessibilityInfo.announceForAccessibility(message);
+}
+
+export function showErrorToast(error) {
+  showToast(getErrorMessage(error), 'error');
+}

@@ -1,0 +1,3 @@
+import PlannerScreen from './PlannerScreen';
+
+export default { Planner: PlannerScreen };
