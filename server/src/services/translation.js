@@ -1,9 +1,8 @@
-import { createRequire } from 'node:module';
+import { readCatalogue } from '@perron/locales/catalogueFiles';
 import { matchLanguage } from '@perron/locales/languages';
 import { createTranslators } from '@perron/locales/translator';
 
-const require = createRequire(import.meta.url);
-const translators = createTranslators((tag) => require(`@perron/locales/${tag}.json`));
+const translators = createTranslators(readCatalogue);
 
 /** Returns i18next's `t` for `language`, or for English if it is unsupported. `t` escapes nothing. */
 export function getTranslator(language) {
