@@ -1,1 +1,3 @@
-export const SUPPORT_ERROR_STATUSES = {};
+export const SUPPORT_ERROR_STATUSES = {
+  support_closed: 409,
+};
