@@ -19,7 +19,7 @@ export const INTERCITY_LINES = [
   {
     ...INTERCITY,
     startMinutes: [23, 1],
-    calls: `ekz 26 hn ~pmr ~zd 28 ass:5/3 8 asd:5b/7a 8 asa:4/1 ~asb ~bkl 19 ut:18/7 ~cl ~gdm
+    calls: `ekz 26 hn 12 pmr ~zd 16 ass:5/3 8 asd:5b/7a 8 asa:4/1 ~asb ~bkl 19 ut:18/7 ~cl ~gdm
       29 ht:6/3 ~btl 21 ehv:2/5 ~gp 17 wt 14 rm:2/3 ~ec 14 std:3/2`,
     portions: ['std:3/2 ~bde 15 mt:2', 'std:3/2 ~gln ~nh 15 hrl:4'],
   },
