@@ -1,6 +1,7 @@
 import { create } from 'zustand';
 import { persist } from 'zustand/middleware';
 
+const STORAGE_KEY = 'preview.phone';
 const INITIAL_STATE = {
   // A key of SAMPLE_POSITIONS, 'custom' (uses customPosition), 'browser' or 'denied'.
   positionSource: 'amsterdam',
@@ -17,12 +18,18 @@ const INITIAL_STATE = {
 };
 
 /** The state of the simulated phone. It survives a reload, as a phone survives an app restart. */
-export const usePreviewStore = create(persist(() => INITIAL_STATE, { name: 'preview.phone' }));
+export const usePreviewStore = create(persist(() => INITIAL_STATE, { name: STORAGE_KEY }));
+
+// Windows share one phone, so the panel of a wide window also controls a narrow one.
+window.addEventListener('storage', ({ key }) => {
+  if (key === STORAGE_KEY) usePreviewStore.persist.rehydrate();
+});
 
 /** Calls `listener` when one of `keys` changes, and returns the unsubscribe function. */
 export function subscribeToKeys(keys, listener) {
   return usePreviewStore.subscribe((state, previousState) => {
-    if (keys.some((key) => state[key] !== previousState[key])) listener();
+    const hasChanged = (key) => JSON.stringify(state[key]) !== JSON.stringify(previousState[key]);
+    if (keys.some(hasChanged)) listener();
   });
 }
 

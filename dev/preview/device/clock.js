@@ -10,6 +10,9 @@ export const clock = {
 };
 
 let lastJumpAt = 0;
+clock.subscribe(() => {
+  lastJumpAt = Date.now();
+});
 
 /** Adopts `serverTime`, which answered a request that was sent at `requestedAt` (real time). */
 export function adoptServerTime(serverTime, requestedAt) {
@@ -19,7 +22,6 @@ export function adoptServerTime(serverTime, requestedAt) {
   const clockOffsetMs = Date.parse(serverTime) - Date.now();
   const differenceMs = Math.abs(clockOffsetMs - usePreviewStore.getState().clockOffsetMs);
   if (differenceMs > JUMP_THRESHOLD_MS + latencyMs) {
-    lastJumpAt = Date.now();
     usePreviewStore.setState({ clockOffsetMs });
   }
 }

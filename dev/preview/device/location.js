@@ -78,5 +78,5 @@ export const location = {
   getPosition,
   watchPosition,
   subscribeToPermission: (onMaybeChanged) =>
-    subscribeToKeys(['positionSource', 'hasRequestedLocation'], onMaybeChanged),
+    subscribeToKeys(['positionSource', 'customPosition', 'hasRequestedLocation'], onMaybeChanged),
 };
