@@ -1,1 +1,1 @@
-export const PLACE_ERROR_STATUSES = {};
+export const PLACE_ERROR_STATUSES = { walk_too_far: 422 };
