@@ -5,7 +5,6 @@ import { getRides } from './journeys.js';
 import { PAYMENT_METHODS, returnUrlSchema } from './paymentMethods.js';
 
 export const MAX_TRAVELLERS = 9;
-export const ORDER_STATUSES = ['pending', 'paid', 'failed', 'refunded', 'cancelled'];
 
 export const idempotencyKeySchema = z.string().regex(/^[\x21-\x7e]{1,128}$/);
 

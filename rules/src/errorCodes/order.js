@@ -1,1 +1,15 @@
-export const ORDER_ERROR_STATUSES = {};
+export const ORDER_ERROR_STATUSES = {
+  no_paying_traveller: 400,
+  payment_method_unavailable: 400,
+  idempotency_conflict: 409,
+  price_changed: 409,
+  journey_departed: 409,
+  journey_disrupted: 409,
+  journey_not_for_sale: 409,
+  already_refunded: 409,
+  not_refundable: 409,
+  refund_too_late: 409,
+  payment_method_in_use: 409,
+  too_many_declines: 429,
+  payment_unavailable: 503,
+};

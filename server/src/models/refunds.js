@@ -1,0 +1,34 @@
+import { isNotNull, sql } from 'drizzle-orm';
+import { check, index, integer, pgTable, text, uuid } from 'drizzle-orm/pg-core';
+import { instant } from '../database/columns.js';
+import { orders } from './orders.js';
+
+export const refunds = pgTable(
+  'refunds',
+  {
+    id: uuid().primaryKey().defaultRandom(),
+    orderId: uuid()
+      .notNull()
+      .references(() => orders.id),
+    origin: text({ enum: ['traveller', 'agent', 'automatic', 'provider', 'chargeback'] }).notNull(),
+    // Superseded: the whole payment went back through other refunds before this one completed.
+    status: text({ enum: ['pending', 'completed', 'superseded'] })
+      .notNull()
+      .default('pending'),
+    amountCents: integer().notNull(),
+    reason: text(),
+    providerRefundId: text().unique('refunds_provider_refund_id_unique'),
+    // Kept while the outcome is unknown, and replaced after a refusal.
+    requestId: uuid().notNull().defaultRandom(),
+    attemptCount: integer().notNull().default(0),
+    lastError: text(),
+    createdAt: instant().notNull(),
+    completedAt: instant(),
+    attemptDueAt: instant(),
+  },
+  (table) => [
+    check('refunds_amount_is_positive', sql`amount_cents > 0`),
+    index('refunds_order_id_index').on(table.orderId),
+    index('refunds_attempt_due_index').on(table.attemptDueAt).where(isNotNull(table.attemptDueAt)),
+  ],
+);

@@ -1,0 +1,51 @@
+import { and, desc, eq, gt, inArray, isNotNull, lt, lte } from 'drizzle-orm';
+import { orders } from '../../models/orders.js';
+import { tickets } from '../../models/tickets.js';
+import { extendIfDelayed } from '../tickets/ticketExtension.js';
+
+const PAGE_SIZE = 30;
+
+/** Returns `orderRows`, each with its `tickets`. */
+export async function attachTickets({ database }, orderRows) {
+  const paidOrderIds = orderRows.filter((order) => order.paidAt).map((order) => order.id);
+  const ticketRows = await database
+    .select()
+    .from(tickets)
+    .where(inArray(tickets.orderId, paidOrderIds))
+    .orderBy(tickets.position);
+  return orderRows.map((order) => ({
+    ...order,
+    tickets: ticketRows.filter((ticket) => ticket.orderId === order.id),
+  }));
+}
+
+/** Returns a page of the user's orders, newest first. `cursor` is an earlier `nextCursor`. */
+export async function listOrders(context, userId, cursor) {
+  const rows = await context.database
+    .select()
+    .from(orders)
+    .where(and(eq(orders.userId, userId), cursor && lt(orders.number, cursor)))
+    .orderBy(desc(orders.number))
+    .limit(PAGE_SIZE + 1);
+  const page = rows.slice(0, PAGE_SIZE);
+  return {
+    orders: await attachTickets(context, page),
+    nextCursor: rows.length > PAGE_SIZE ? String(page.at(-1).number) : null,
+  };
+}
+
+/** Returns the orders with tickets that have not expired, and the latest past ones. */
+export async function listTicketOrders(context, userId) {
+  const now = context.clock.now();
+  const selectOrders = (condition) =>
+    context.database
+      .select()
+      .from(orders)
+      .where(and(eq(orders.userId, userId), isNotNull(orders.paidAt), condition))
+      .orderBy(desc(orders.validUntil));
+
+  const currentOrders = await selectOrders(gt(orders.validUntil, now));
+  const pastOrders = await selectOrders(lte(orders.validUntil, now)).limit(PAGE_SIZE);
+  for (const order of currentOrders) await extendIfDelayed(context, order);
+  return attachTickets(context, [...currentOrders, ...pastOrders]);
+}
