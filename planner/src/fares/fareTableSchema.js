@@ -38,7 +38,7 @@ const tariffSchema = z
     'scale is only valid for modes ["train"]',
   );
 
-// A `line` matches a route's route_id, route_short_name or route_long_name.
+// A `line` matches a route's id or its name.
 const operatorSchema = z.strictObject({
   id: nameSchema,
   name: nameSchema,

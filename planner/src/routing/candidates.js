@@ -1,0 +1,50 @@
+import { getCostModels } from '../fares/costModels.js';
+import { listRides, listRidesWithBestChanges } from './changePoints.js';
+import { findLowestCostPath } from './cost/lowestCostPath.js';
+import { createItinerary, createWalkItinerary } from './itineraries.js';
+import { findTimeProfile } from './time/timeProfile.js';
+
+function createWalkCandidate(engine, request, { startTime }) {
+  const itinerary = createWalkItinerary(engine, request);
+  if (!itinerary) return null;
+  const arrival = startTime + itinerary.arrival - itinerary.departure;
+  return { departure: startTime, arrival, rideCount: 0, itinerary };
+}
+
+/** Returns `{ candidates, walk, nextPaths, maxDuration }`: what `selectCandidates` chooses from. */
+export function findCandidates(engine, request, space) {
+  const walk = createWalkCandidate(engine, request, space);
+  const profile = findTimeProfile(space);
+  if (!profile) return { candidates: [], walk, nextPaths: [], maxDuration: 0 };
+  const { paths, nextPaths, corridor } = profile;
+
+  function createCandidate(path, rides = listRidesWithBestChanges(space, path)) {
+    const { departure, arrival, rideCount } = path;
+    const itinerary = createItinerary(engine, request, space.network, rides);
+    return { departure, arrival, rideCount, itinerary };
+  }
+
+  const walkSeconds = walk ? walk.arrival - walk.departure : Infinity;
+  const candidates = paths
+    .filter((path) => path.arrival - path.departure < walkSeconds)
+    .map((path) => createCandidate(path));
+
+  function addLowestCostCandidate(model, getCost) {
+    const knownCosts = candidates
+      .filter(({ departure, arrival }) => arrival - departure <= corridor.maxDuration)
+      .map(({ itinerary }) => getCost(itinerary));
+    const path = findLowestCostPath(corridor, model, Math.min(...knownCosts));
+    if (!path) return;
+    const candidate = createCandidate(path);
+    const keepsCost = getCost(candidate.itinerary) <= path.cost;
+    candidates.push(keepsCost ? candidate : createCandidate(path, listRides(path)));
+  }
+
+  // No ride is cheaper or greener than walking all the way.
+  if (!walk) {
+    const models = getCostModels(engine.timetable.feed, engine.fareTable);
+    addLowestCostCandidate(models.price, (itinerary) => itinerary.priceCents ?? Infinity);
+    addLowestCostCandidate(models.co2, (itinerary) => itinerary.co2Grams);
+  }
+  return { candidates, walk, nextPaths, maxDuration: corridor.maxDuration };
+}

@@ -1,0 +1,52 @@
+// A ride is `{ previous, run, boardCall, alightCall, arrival, staySeated }`, linked back to the
+// first ride. A path is `{ lastRide, departure, arrival, rideCount }`, from door to door.
+import { MAX_RIDE_COUNT, RIDE_SLOTS, UNREACHED } from '../limits.js';
+import { getScratchArray } from '../scratchArrays.js';
+
+/** `timeBounds` are lower bounds on the remaining travel time, or null. */
+export function createScan(space, timeBounds) {
+  const { stopCount, patternCount } = space.network;
+  const createTimes = (name, length) => getScratchArray(name, Int32Array, length, UNREACHED);
+  return {
+    space,
+    network: space.network,
+    timeBounds,
+    round: 0,
+    // By ride count: a path is of interest only if it arrives before this time.
+    arrivalLimits: new Int32Array(RIDE_SLOTS).fill(UNREACHED),
+    // By stop and ride count. They persist across the departure times of a range.
+    bestArrivals: createTimes('bestArrivals', stopCount * RIDE_SLOTS),
+    bestReadyTimes: createTimes('bestReadyTimes', stopCount * RIDE_SLOTS),
+    // By pattern: the fewest rides with which a traveller stayed seated into it.
+    seatedRounds: createTimes('seatedRounds', patternCount),
+    // The rides of this round that improved a stop, and each stop's index among them.
+    rides: [],
+    rideIndices: getScratchArray('rideIndices', Int32Array, stopCount, -1),
+    // The rides of this round that end at a call with transfer rules, by that call.
+    ruledRides: new Map(),
+    // Where this round can board: from when, and after which of `previousRides`.
+    previousRides: [],
+    readyStops: [],
+    readyTimes: createTimes('readyTimes', stopCount),
+    readyRideIndices: getScratchArray('readyRideIndices', Int32Array, stopCount, -1),
+    ruledBoardings: [],
+    firstReadyCalls: createTimes('firstReadyCalls', patternCount),
+  };
+}
+
+/** Lowers the slots of `times` for `round` rides and more, starting at `offset`, to `time`. */
+export function lowerTimes(times, offset, round, time) {
+  const end = offset + RIDE_SLOTS;
+  for (let slot = offset + round; slot < end && time < times[slot]; slot++) times[slot] = time;
+}
+
+/** Tells whether alighting at `stop` at `arrival` could still improve on a known path. */
+export function canImproveTarget({ timeBounds, arrivalLimits, round }, stop, arrival) {
+  if (arrival >= arrivalLimits[round]) return false;
+  if (timeBounds === null) return true;
+  for (let rideCount = MAX_RIDE_COUNT; rideCount >= round; rideCount--) {
+    const remaining = timeBounds.byRidesLeft[stop * RIDE_SLOTS + rideCount - round];
+    if (arrival + remaining < arrivalLimits[rideCount]) return true;
+  }
+  return false;
+}

@@ -1,0 +1,98 @@
+import { findLowerBound } from '../../collections/binarySearch.js';
+import { createRate } from '../../fares/rates.js';
+import {
+  FIRST_JOURNEY_LOOKAHEAD_SECONDS,
+  getMaxDuration,
+  MIN_CONNECTION_COUNT,
+  THIN_SERVICE_WINDOW_SECONDS,
+  WINDOW_SECONDS,
+} from '../limits.js';
+import { computeLowerBounds } from '../lowerBounds.js';
+import { getAlightTime, getBoardTime } from '../network/runTimes.js';
+import { findEarliestArrivals, findPathsInRange } from './raptor.js';
+
+// For the time bounds, a call's "distance" is its least running time, and one unit costs one second.
+const TIME_RATES = [createRate({ costPerMeter: 1 })];
+
+/** Returns `space` without the patterns that have no run under way between `start` and `end`. */
+function restrictToPeriod(space, start, end) {
+  const { network } = space;
+  const usablePatterns = space.usablePatterns.map((isUsable, pattern) => {
+    if (!isUsable) return 0;
+    const lastPosition = network.callStarts[pattern + 1] - network.callStarts[pattern] - 1;
+    const endRun = network.runStarts[pattern + 1];
+    const endsBeforeStart = (run) => getAlightTime(network, run, lastPosition) < start;
+    const run = findLowerBound(network.runStarts[pattern], endRun, endsBeforeStart);
+    return run < endRun && getBoardTime(network, run, 0) <= end ? 1 : 0;
+  });
+  return { ...space, usablePatterns };
+}
+
+function computeTimeBounds(space, maxDuration) {
+  const model = { groupCount: 1, ratesByRoute: space.timetable.feed.routes.map(() => TIME_RATES) };
+  const callDistances = space.network.callMinSeconds;
+  const criterion = { name: 'time', model, callDistances, costPerWalkSecond: 1 };
+  return computeLowerBounds(space, criterion, maxDuration);
+}
+
+function getMaxDurationOf(paths) {
+  return getMaxDuration(Math.min(...paths.map((path) => path.arrival - path.departure)));
+}
+
+/** Counts the paths that no other one beats on departure and arrival alone. */
+function countConnections(paths) {
+  const isBeatenBy = (path, other) =>
+    other !== path && other.departure >= path.departure && other.arrival <= path.arrival;
+  return paths.filter((path) => !paths.some((other) => isBeatenBy(path, other))).length;
+}
+
+/** Returns the departure window and its paths, given `firstPath`, which arrives earliest. */
+function searchWindow(space, firstPath, lookahead, timeBounds) {
+  const { start } = lookahead;
+  const hourEnd = start + WINDOW_SECONDS;
+  const findPaths = (window, knownPaths, latestArrival) =>
+    findPathsInRange(space, window, {
+      timeBounds,
+      maxDuration: getMaxDurationOf(knownPaths),
+      latestArrival,
+    });
+
+  // `firstPath` may leave needlessly early, such as by the last bus for the first morning train.
+  const afterHour = { start: hourEnd + 1, end: Math.min(firstPath.arrival, lookahead.end) };
+  const latePaths = findPaths(afterHour, [firstPath], firstPath.arrival);
+  const hourPaths = findPaths({ start, end: hourEnd }, [firstPath, ...latePaths]);
+  if (latePaths.length === 0 && countConnections(hourPaths) >= MIN_CONNECTION_COUNT) {
+    return { window: { start, end: hourEnd }, paths: hourPaths };
+  }
+
+  const [firstJourney] = [...latePaths, ...hourPaths]
+    .filter((path) => path.arrival === firstPath.arrival)
+    .sort((first, second) => second.departure - first.departure);
+  const end = firstJourney.departure + THIN_SERVICE_WINDOW_SECONDS;
+  const laterPaths = findPaths({ start: hourEnd + 1, end }, [firstJourney]);
+  return { window: { start, end }, paths: [...hourPaths, ...laterPaths] };
+}
+
+/**
+ * Finds the paths that are best in time and transfers. Returns null when there are none, else
+ * `{ paths, nextPaths, corridor }`. `nextPaths` are the earliest arrivals after the window.
+ * `corridor` is `{ space, window, maxDuration, timeBounds }`, which bounds the search by cost.
+ */
+export function findTimeProfile(fullSpace) {
+  const start = fullSpace.startTime;
+  const lookahead = { start, end: start + FIRST_JOURNEY_LOOKAHEAD_SECONDS };
+  const firstPath = findEarliestArrivals(fullSpace, lookahead).at(-1);
+  if (!firstPath) return null;
+
+  const longestDuration = getMaxDurationOf([firstPath]);
+  const horizon = firstPath.arrival + THIN_SERVICE_WINDOW_SECONDS + longestDuration;
+  const space = restrictToPeriod(fullSpace, start, horizon);
+  const timeBounds = computeTimeBounds(space, longestDuration);
+  const { window, paths } = searchWindow(space, firstPath, lookahead, timeBounds);
+
+  const latestArrival = Math.max(...paths.map((path) => path.arrival));
+  const afterWindow = { start: window.end + 1, end: latestArrival };
+  const nextPaths = findEarliestArrivals(space, afterWindow, { timeBounds, latestArrival });
+  const corridor = { space, window, maxDuration: getMaxDurationOf(paths), timeBounds };
+  return { paths, nextPaths, corridor };
+}
