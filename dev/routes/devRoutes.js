@@ -1,5 +1,6 @@
 import express, { Router } from 'express';
 import { z } from 'zod';
+import { attachContext } from '@perron/server/middlewares/attachContext';
 import { handleErrors } from '@perron/server/middlewares/handleErrors';
 import { requireLoopback } from './requireLoopback.js';
 
@@ -13,10 +14,7 @@ const clockChangeSchema = z.union([
 
 export function createDevRoutes({ context, areas, changeClock }) {
   const router = Router();
-  router.use((req, _res, next) => {
-    req.context = context;
-    next();
-  });
+  router.use(attachContext(context));
   router.use('/dev', requireLoopback, express.json());
 
   router.get('/dev/mail', (_req, res) => res.json({ messages: context.mailer.messages }));

@@ -2,6 +2,7 @@ import { setUpAccounts } from './accounts.js';
 import { setUpPayments } from './payments.js';
 import { setUpPlaces } from './places.js';
 import { setUpPlanning } from './planning.js';
+import { setUpPreviewMap } from './previewMap.js';
 import { setUpRealtime } from './realtime.js';
 import { setUpSupport } from './support.js';
 import { setUpSwipe } from './swipe.js';
@@ -15,6 +16,7 @@ const SETUP_FUNCTIONS = [
   setUpPayments,
   setUpSwipe,
   setUpSupport,
+  setUpPreviewMap,
 ];
 
 /**

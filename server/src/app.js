@@ -1,6 +1,7 @@
 import compression from 'compression';
 import express from 'express';
 import helmet from 'helmet';
+import { attachContext } from './middlewares/attachContext.js';
 import { handleErrors, rejectUnknownRoute } from './middlewares/handleErrors.js';
 import { limitRequestRate } from './middlewares/limitRequestRate.js';
 import { logRequests } from './middlewares/logRequests.js';
@@ -38,10 +39,7 @@ function setSecurityHeaders({ publicUrl }) {
 export function createApp(context) {
   const app = express();
   app.set('trust proxy', context.settings.trustedProxyCount);
-  app.use((req, _res, next) => {
-    req.context = context;
-    next();
-  });
+  app.use(attachContext(context));
   app.use(logRequests);
   app.use(setSecurityHeaders(context.settings));
   app.use(limitRequestRate(context.settings));

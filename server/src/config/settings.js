@@ -1,7 +1,7 @@
 import { databaseSettings, httpSettings, mailAdapterSettings } from './coreSettings.js';
 import { paymentAdapterSettings, paymentSettings } from './paymentSettings.js';
 import { planningAdapterSettings, planningSettings } from './planningSettings.js';
-import { sharedAdapterSettings, sharedSettings } from './sharedSettings.js';
+import { sharedSettings } from './sharedSettings.js';
 import { supportSettings } from './supportSettings.js';
 
 /** The settings that `createServer` reads, whichever adapters it is given. */
@@ -18,6 +18,5 @@ export const serverSettings = {
 export const adapterSettings = {
   ...mailAdapterSettings,
   ...planningAdapterSettings,
-  ...sharedAdapterSettings,
   ...paymentAdapterSettings,
 };

@@ -31,5 +31,3 @@ export const sharedSettings = {
     .pipe(z.array(providerSchema).refine(hasUniqueIds, 'each provider needs a unique id'))
     .default([]),
 };
-
-export const sharedAdapterSettings = {};

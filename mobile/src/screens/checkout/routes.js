@@ -1,1 +1,4 @@
-export default {};
+import CheckoutScreen from './CheckoutScreen';
+import PaymentConfirmationScreen from './PaymentConfirmationScreen';
+
+export default { Checkout: CheckoutScreen, PaymentConfirmation: PaymentConfirmationScreen };

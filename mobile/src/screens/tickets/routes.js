@@ -1,1 +1,4 @@
-export default {};
+import TicketDetailScreen from './TicketDetailScreen';
+import TicketsScreen from './TicketsScreen';
+
+export default { Tickets: TicketsScreen, TicketDetail: TicketDetailScreen };

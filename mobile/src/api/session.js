@@ -1,0 +1,118 @@
+import { onlineManager, useMutation } from '@tanstack/react-query';
+import { useAuthStore } from '../stores/authStore';
+import { usePreferencesStore } from '../stores/preferencesStore';
+import { clearUserData } from '../stores/userData';
+import { api, apiClient } from './client';
+import { companionsQuery } from './companions';
+import { getAppLanguage, profileQuery } from './profile';
+import { queryClient } from './queryClient';
+import { ticketsQuery } from './tickets';
+
+const TOKEN_KEY = 'authToken';
+const DEVICE_QUERY_KEYS = ['location', 'notifications'];
+
+let secureStore = null;
+
+function getAuthorizationHeader() {
+  const { token } = useAuthStore.getState();
+  return token ? `Bearer ${token}` : null;
+}
+
+/** Refreshes everything of the account that the phone keeps for offline use. */
+function syncAccount() {
+  if (useAuthStore.getState().status !== 'signedIn' || !onlineManager.isOnline()) return;
+  [profileQuery, ticketsQuery, companionsQuery].forEach((query) =>
+    queryClient.prefetchQuery(query),
+  );
+}
+
+function removeUserData() {
+  queryClient.removeQueries({
+    predicate: ({ queryKey }) => !DEVICE_QUERY_KEYS.includes(queryKey[0]),
+  });
+  queryClient.getMutationCache().clear();
+  clearUserData();
+}
+
+async function startSession({ token, user }) {
+  const previousUser = useAuthStore.getState().user;
+  if (previousUser && previousUser.id !== user.id) removeUserData();
+  await secureStore.setItem(TOKEN_KEY, token);
+  useAuthStore.setState({ status: 'signedIn', token, user });
+  syncAccount();
+}
+
+async function expireSession() {
+  useAuthStore.setState({ status: 'expired', token: null });
+  await secureStore.removeItem(TOKEN_KEY);
+}
+
+async function endSession() {
+  await secureStore.removeItem(TOKEN_KEY);
+  useAuthStore.setState({ status: 'signedOut', token: null, user: null });
+  removeUserData();
+}
+
+apiClient.interceptors.request.use((config) => {
+  config.headers.set('Authorization', getAuthorizationHeader());
+  return config;
+});
+
+apiClient.interceptors.response.use(undefined, async (error) => {
+  // A late 401 for an earlier token must not end the current session.
+  const sentHeader = error.config?.headers.get('Authorization');
+  const usedCurrentToken = Boolean(sentHeader) && sentHeader === getAuthorizationHeader();
+  if (error.response?.status === 401 && usedCurrentToken) await expireSession();
+  throw error;
+});
+
+/** Reads the saved token. The stores must be hydrated first. */
+export async function restoreSession(device) {
+  secureStore = device.secureStore;
+  // Saved tickets must still open if the secure store fails.
+  const token = await secureStore.getItem(TOKEN_KEY).catch((error) => {
+    device.crashReports.captureError(error);
+    return null;
+  });
+  const statusWithoutToken = useAuthStore.getState().user ? 'expired' : 'signedOut';
+  useAuthStore.setState({ status: token ? 'signedIn' : statusWithoutToken, token });
+
+  syncAccount();
+  onlineManager.subscribe(syncAccount);
+  usePreferencesStore.subscribe(syncAccount);
+}
+
+export function useRequestCode() {
+  return useMutation({
+    mutationFn: (email) => api.post('/auth/codes', { email, language: getAppLanguage() }),
+  });
+}
+
+export function useSignIn() {
+  return useMutation({
+    async mutationFn({ email, code }) {
+      await startSession(
+        await api.post('/auth/tokens', { email, code, language: getAppLanguage() }),
+      );
+    },
+  });
+}
+
+export function useSignOut() {
+  return useMutation({
+    async mutationFn() {
+      // Offline, the token cannot be revoked. It is deleted from the phone and later expires.
+      if (getAuthorizationHeader()) await Promise.allSettled([api.delete('/auth/tokens/current')]);
+      await endSession();
+    },
+  });
+}
+
+export function useDeleteAccount() {
+  return useMutation({
+    async mutationFn() {
+      await api.delete('/me');
+      await endSession();
+    },
+  });
+}

@@ -1,0 +1,57 @@
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+import { useFormatters } from '../../i18n/useFormatters';
+import Card from '../Card';
+import Divider from '../Divider';
+import Perforation from '../tickets/Perforation';
+import AmountRow from './AmountRow';
+import { getPaymentMethodLabel } from './paymentMethodLabels';
+import ReceiptTraveller from './ReceiptTraveller';
+import RouteSummary from './RouteSummary';
+
+export default function Receipt({ order }) {
+  const { t } = useTranslation();
+  const { formatPrice } = useFormatters();
+  const methodLabel = getPaymentMethodLabel({
+    paymentMethod: order.paymentMethod,
+    last4: order.cardLast4,
+  });
+  const wasPaid = Boolean(order.paidAt);
+
+  return (
+    <Card flush>
+      <View style={styles.section}>
+        <RouteSummary journey={order.journey} />
+        <Divider />
+        {order.travellers.map((traveller, index) => (
+          <ReceiptTraveller key={index} traveller={traveller} />
+        ))}
+      </View>
+      <Perforation />
+      <View style={styles.section}>
+        <AmountRow label={t('receipt.order')} value={order.reference} />
+        <AmountRow
+          label={wasPaid ? t('receipt.paidWith') : t('checkout.paymentMethod')}
+          value={methodLabel}
+        />
+        <AmountRow
+          variant="highlight"
+          label={t('receipt.fee')}
+          value={formatPrice(order.feeCents)}
+        />
+        <AmountRow
+          variant="total"
+          label={wasPaid ? t('receipt.totalPaid') : t('checkout.total')}
+          value={formatPrice(order.totalCents)}
+        />
+        {order.refundedCents > 0 && (
+          <AmountRow label={t('orderStatus.refunded')} value={formatPrice(order.refundedCents)} />
+        )}
+      </View>
+    </Card>
+  );
+}
+
+const styles = StyleSheet.create({
+  section: { gap: 10, padding: 16 },
+});

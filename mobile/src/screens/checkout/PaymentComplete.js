@@ -1,0 +1,36 @@
+import { useTranslation } from 'react-i18next';
+import Button from '../../components/Button';
+import ButtonRow from '../../components/ButtonRow';
+import Icon from '../../components/Icon';
+import Receipt from '../../components/orders/Receipt';
+import Screen from '../../components/Screen';
+import DepartureCard from './DepartureCard';
+import PaymentHeadline from './PaymentHeadline';
+
+/** `journey` is the planned journey of `order`, or null if the basket no longer holds it. */
+export default function PaymentComplete({ header, order, journey, onOpen }) {
+  const { t } = useTranslation();
+  return (
+    <Screen
+      header={header}
+      footer={
+        <ButtonRow>
+          <Button
+            icon="qr-code"
+            label={t('payment.showTickets')}
+            onPress={() => onOpen('TicketDetail', { orderId: order.id })}
+          />
+        </ButtonRow>
+      }
+    >
+      <PaymentHeadline
+        tint="primaryTint"
+        symbol={<Icon name="checkmark-circle" size={78} color="primaryText" />}
+        title={t('payment.complete')}
+        message={t('payment.ticketsSaved', { count: order.tickets.length })}
+      />
+      <Receipt order={order} />
+      {journey && <DepartureCard journey={journey} />}
+    </Screen>
+  );
+}
