@@ -1,0 +1,6 @@
+export const TRIP_STATUS_STYLES = {
+  in_progress: { tone: 'success' },
+  completed: { tone: 'success', icon: 'checkmark' },
+  auto_closed: { tone: 'warning', icon: 'time-outline' },
+  disputed: { tone: 'info', icon: 'hourglass-outline' },
+};
