@@ -2,7 +2,6 @@ import { z } from 'zod';
 
 export const MIN_PLACE_QUERY_LENGTH = 2;
 export const MAX_PLACE_QUERY_LENGTH = 100;
-export const MAX_WALK_METERS = 5000;
 
 // Query strings carry text, and an empty one must not be coerced to 0.
 const createDegreesSchema = (limit) =>

@@ -1,16 +1,7 @@
 import { getDistanceMeters } from '@perron/rules/geometry';
+import { COMPASS_POINTS } from '@perron/rules/walking';
 import { getLongitudeScale } from './streetGeometry.js';
 
-const COMPASS_POINTS = [
-  'north',
-  'northeast',
-  'east',
-  'southeast',
-  'south',
-  'southwest',
-  'west',
-  'northwest',
-];
 // A shorter section, such as a pedestrian crossing, gets no instruction of its own.
 const MIN_STEP_METERS = 15;
 const MAX_STRAIGHT_DEGREES = 25;

@@ -1,6 +1,7 @@
 import { Router } from 'express';
-import { getSharedStations } from '../controllers/sharedController.js';
+import { getBikeOffer, getSharedStations } from '../controllers/sharedController.js';
 
 export const sharedRoutes = Router();
 
 sharedRoutes.get('/api/shared-stations', getSharedStations);
+sharedRoutes.get('/api/journeys/:id/bike-offer', getBikeOffer);

@@ -5,14 +5,13 @@ import { findCurrentStreetsId, loadStreets } from './streetSnapshots.js';
 
 /** Holds this process's copy of the street data, and the place search over it and the stops. */
 export function createGeographyRuntime(context) {
-  const listeners = [];
   let streets = null;
   let walkRouter = createWalkRouter();
   let cachedSearch = null;
   let activeRefresh = null;
 
   function getPlaceSearch() {
-    const timetable = context.planning.getTimetable?.() ?? null;
+    const timetable = context.planning.getTimetable();
     if (cachedSearch?.timetable !== timetable || cachedSearch.streets !== streets) {
       const stops = timetable ? listStopPlaces(timetable) : [];
       cachedSearch = { timetable, streets, search: createPlaceSearch(stops, streets?.placeIndex) };
@@ -24,7 +23,6 @@ export function createGeographyRuntime(context) {
     if ((await findCurrentStreetsId(context)) !== streets?.id) {
       streets = await loadStreets(context);
       walkRouter = createWalkRouter(streets?.graph);
-      await Promise.all(listeners.map((listener) => listener()));
     }
     // Builds the index now, so that a traveller's first search need not.
     getPlaceSearch();
@@ -47,6 +45,5 @@ export function createGeographyRuntime(context) {
     getPlaceSearch,
     getStreetGraph: () => streets?.graph ?? null,
     getWalkRouter: () => walkRouter,
-    onStreetsChange: (listener) => listeners.push(listener),
   };
 }

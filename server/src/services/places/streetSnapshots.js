@@ -7,7 +7,7 @@ const SNAPSHOT_KIND = 'streets';
 /** Makes the OpenStreetMap extract at `path` the current street data, and returns its counts. */
 export async function importStreets(context, path, { onProgress } = {}) {
   const { graph, placeIndex, summary } = await readStreets(path, { onProgress });
-  const bytes = encodeSnapshot({ ...graph, placeIndex });
+  const bytes = encodeSnapshot({ graph, placeIndex });
   await saveSnapshot(context, SNAPSHOT_KIND, bytes, summary);
   return { ...summary, byteCount: bytes.length };
 }
@@ -19,9 +19,7 @@ export async function findCurrentStreetsId(context) {
 /** Returns `{ id, graph, placeIndex }`, or null before the first import. */
 export async function loadStreets(context) {
   const snapshot = await loadSnapshot(context, SNAPSHOT_KIND);
-  if (!snapshot) return null;
-  const { placeIndex, ...graph } = decodeSnapshot(snapshot.bytes);
-  return { id: snapshot.id, graph, placeIndex };
+  return snapshot && { id: snapshot.id, ...decodeSnapshot(snapshot.bytes) };
 }
 
 export async function loadStreetGraph(context) {

@@ -1,12 +1,9 @@
-import { encodeShape, getDistanceMeters } from '@perron/rules/geometry';
-import { MAX_WALK_METERS } from '@perron/rules/places';
-import { getWalkMinutes } from '@perron/rules/walking';
+import { encodeShape } from '@perron/rules/geometry';
+import { getWalkMinutes, isWithinWalkingRange } from '@perron/rules/walking';
 import { ApiError } from '../../ApiError.js';
 
 export function planWalk({ geography }, { from, to, wheelchair }) {
-  if (getDistanceMeters(from, to) > MAX_WALK_METERS) {
-    throw new ApiError('walk_too_far', { maxMeters: MAX_WALK_METERS });
-  }
+  if (!isWithinWalkingRange(from, to)) throw new ApiError('walk_too_far');
   const { points, ...walk } = geography.getWalkRouter().findWalk(from, to, { wheelchair });
   return {
     ...walk,

@@ -55,6 +55,7 @@ function createOffer(context, journey, afterLegIndex) {
   const leg = createSharedLeg(context, station, journey.to, departAt);
   return {
     afterLegIndex,
+    alightingStop: toStop,
     station,
     leg,
     savedMinutes: differenceInMinutes(journey.arriveAt, leg.arriveAt),

@@ -1,0 +1,68 @@
+import { useTranslation } from 'react-i18next';
+import { Platform, StyleSheet, View } from 'react-native';
+import { useDevice } from '../../device/DeviceContext';
+import Button from '../Button';
+import Row from '../Row';
+import Sheet from '../Sheet';
+import Tag from '../Tag';
+import { showErrorToast } from '../toasts';
+import Typography from '../Typography';
+import WalkSection from '../walk/WalkSection';
+import AvailabilityText from './AvailabilityText';
+import CountAgeTag from './CountAgeTag';
+import SharedPin from './SharedPin';
+import { useStationTexts } from './useStationTexts';
+import VehicleTile from './VehicleTile';
+
+/** `origin` is where the walk to the station starts. */
+export default function SharedStationSheet({ station, origin, onClose }) {
+  const { t } = useTranslation();
+  const { browser } = useDevice();
+  const { describeFreeSlots } = useStationTexts();
+  const { provider, rentalUris, type } = station;
+  const rentalUri = Platform.select(rentalUris);
+
+  function openRental() {
+    browser
+      .openUrl(rentalUri)
+      // A deep link fails on a phone that lacks the provider's app.
+      .catch((error) => (rentalUris.web ? browser.openUrl(rentalUris.web) : Promise.reject(error)))
+      .catch(showErrorToast);
+  }
+
+  const footer = rentalUri && (
+    <Button icon="open-outline" label={t('shared.rent', { provider })} onPress={openRental} />
+  );
+
+  return (
+    <Sheet title={station.name} footer={footer} onClose={onClose}>
+      <Row gap={14}>
+        <VehicleTile type={type} drawingWidth={84} style={styles.tile} />
+        <View style={styles.texts}>
+          <Typography
+            variant="detail"
+            color="muted"
+          >{`${t(`shared.types.${type}`)} · ${provider}`}</Typography>
+          <AvailabilityText station={station} variant="title" />
+          {station.freeSlots !== null && (
+            <Typography variant="detail">{describeFreeSlots(station)}</Typography>
+          )}
+        </View>
+      </Row>
+      <Row wrap gap={6}>
+        {station.updatedAt && <CountAgeTag updatedAt={station.updatedAt} />}
+        <Tag icon="ticket-outline" label={t('shared.notInTicket')} />
+      </Row>
+      <WalkSection
+        from={origin}
+        to={{ ...station, label: station.name }}
+        destinationPin={<SharedPin type={type} available={station.available} />}
+      />
+    </Sheet>
+  );
+}
+
+const styles = StyleSheet.create({
+  tile: { padding: 10 },
+  texts: { flex: 1, gap: 2 },
+});

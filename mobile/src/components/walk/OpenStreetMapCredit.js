@@ -1,0 +1,24 @@
+import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
+import { useDevice } from '../../device/DeviceContext';
+import { TOUCH_TARGET } from '../../theme/metrics';
+import Touchable from '../Touchable';
+import Typography from '../Typography';
+
+const LICENSE_URL = 'https://www.openstreetmap.org/copyright';
+
+export default function OpenStreetMapCredit() {
+  const { t } = useTranslation();
+  const { browser } = useDevice();
+  return (
+    <Touchable role="link" onPress={() => browser.openUrl(LICENSE_URL)} style={styles.link}>
+      <Typography variant="tag" weight="regular" color="muted" align="center">
+        {t('walk.credit')}
+      </Typography>
+    </Touchable>
+  );
+}
+
+const styles = StyleSheet.create({
+  link: { minHeight: TOUCH_TARGET, justifyContent: 'center' },
+});
