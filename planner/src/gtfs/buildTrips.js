@@ -7,6 +7,7 @@ import {
   hasBlankTime,
   interpolateBlankTimes,
   TimeOffsetPool,
+  unwrapMidnight,
 } from './tripTimes.js';
 
 function createTripColumns(records) {
@@ -37,6 +38,9 @@ export function buildTrips({ templates, getStopTimes, frequencies, stops, shapes
 
   templates.forEach((template, templateIndex) => {
     const stopTimes = getStopTimes(templateIndex);
+    if (unwrapMidnight(stopTimes)) {
+      report.countRepair('trips.txt', template.line, 'times restart at midnight, 24 hours added');
+    }
     const problem = findTripProblem(stopTimes);
     if (problem) return report.countSkip('trips.txt', template.line, problem);
 

@@ -30,6 +30,11 @@ export function parseTime(text) {
   return hours * 3600 + minutes * 60 + seconds;
 }
 
+export function formatTime(seconds) {
+  const parts = [Math.floor(seconds / 3600), Math.floor(seconds / 60) % 60, seconds % 60];
+  return parts.map((part) => String(part).padStart(2, '0')).join(':');
+}
+
 /** Parses an integer from 0 to `maximum`, or '' to `blankValue`. */
 export function parseInteger(text, blankValue = NaN, maximum = MAX_INTEGER) {
   if (text === '') return blankValue;

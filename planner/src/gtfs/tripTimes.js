@@ -1,7 +1,28 @@
+import { SECONDS_PER_DAY } from './constants.js';
 import { BLANK } from './fields.js';
+
+const MAX_MIDNIGHT_HOP_SECONDS = 3 * 3600;
 
 export function hasBlankTime(stopTime) {
   return stopTime.arrival === BLANK;
+}
+
+/** Rewrites 00:05 after 23:58 as 24:05, in place. Returns whether any time changed. */
+export function unwrapMidnight(stopTimes) {
+  let previousTime = 0;
+  let hasChanged = false;
+  function unwrapTime(time) {
+    const hasWrapped = previousTime - time > SECONDS_PER_DAY - MAX_MIDNIGHT_HOP_SECONDS;
+    hasChanged ||= hasWrapped;
+    previousTime = hasWrapped ? time + SECONDS_PER_DAY : time;
+    return previousTime;
+  }
+  for (const stopTime of stopTimes) {
+    if (hasBlankTime(stopTime)) continue;
+    stopTime.arrival = unwrapTime(stopTime.arrival);
+    stopTime.departure = unwrapTime(stopTime.departure);
+  }
+  return hasChanged;
 }
 
 /** Returns the reason why a trip with these sorted `stopTimes` is unusable, or null. */

@@ -18,15 +18,23 @@ function findSlot(slots, text, getCandidate) {
   return slot;
 }
 
-export function createStringTable(strings) {
+/** Packs `strings` for `getString`. */
+export function packStrings(strings) {
   const offsets = new Uint32Array(strings.length + 1);
-  const slots = new Int32Array(strings.length * 2 + 1).fill(EMPTY_SLOT);
   strings.forEach((text, index) => {
     offsets[index + 1] = offsets[index] + Buffer.byteLength(text);
+  });
+  return { bytes: new TextEncoder().encode(strings.join('')), offsets };
+}
+
+/** Packs `strings` for both `getString` and `findStringIndex`. */
+export function createStringTable(strings) {
+  const slots = new Int32Array(strings.length * 2 + 1).fill(EMPTY_SLOT);
+  strings.forEach((text, index) => {
     const slot = findSlot(slots, text, (candidateIndex) => strings[candidateIndex]);
     if (slots[slot] === EMPTY_SLOT) slots[slot] = index;
   });
-  return { bytes: new TextEncoder().encode(strings.join('')), offsets, slots };
+  return { ...packStrings(strings), slots };
 }
 
 export function getString({ bytes, offsets }, index) {

@@ -1,7 +1,7 @@
 import { getHaversineMeters } from '@perron/rules/geometry';
 import { TRANSIT_MODES } from '@perron/rules/journeys';
 import { appendToGroup, createGroupIndex } from '../gtfs/columns.js';
-import { NONE } from '../gtfs/constants.js';
+import { NONE, WHEELCHAIR } from '../gtfs/constants.js';
 import { getStationIndex, getStopCallIndices, getStopPlace } from '../gtfs/feedAccess.js';
 
 // A stop group is what a traveller calls one stop: a station's platforms, or stops without a
@@ -28,12 +28,18 @@ export function groupStops(stops) {
   return { leaderIndices, memberStarts: starts, memberIndices: items };
 }
 
+/** Returns all stops in the group of `stopIndex`. */
+export function getGroupMembers({ stopGroups }, stopIndex) {
+  const { leaderIndices, memberStarts, memberIndices } = stopGroups;
+  const leader = leaderIndices[stopIndex];
+  return [...memberIndices.subarray(memberStarts[leader], memberStarts[leader + 1])];
+}
+
 /** Returns the served stops in the group of `stopIndex`. */
 export function getGroupStops(feed, stopIndex) {
-  const { leaderIndices, memberStarts, memberIndices } = feed.stopGroups;
-  const leader = leaderIndices[stopIndex];
-  const members = memberIndices.subarray(memberStarts[leader], memberStarts[leader + 1]);
-  return [...members].filter((member) => getStopCallIndices(feed, member).length > 0);
+  return getGroupMembers(feed, stopIndex).filter(
+    (member) => getStopCallIndices(feed, member).length > 0,
+  );
 }
 
 /** Returns the Place of the group of `stopIndex`, with the modes that serve it. */
@@ -43,6 +49,13 @@ export function getGroupPlace(feed, stopIndex) {
     ...getStopPlace(feed, feed.stopGroups.leaderIndices[stopIndex]),
     modes: TRANSIT_MODES.filter((_mode, bit) => masks.some((mask) => mask & (1 << bit))),
   };
+}
+
+/** Returns true if any served stop of the group is accessible, false if none is, else null. */
+export function getGroupAccess({ feed, accessibility }, stopIndex) {
+  const values = getGroupStops(feed, stopIndex).map((member) => accessibility.stops[member]);
+  if (values.includes(WHEELCHAIR.yes)) return true;
+  return values.length > 0 && !values.includes(WHEELCHAIR.unknown) ? false : null;
 }
 
 function countTrips(feed, stopIndices) {

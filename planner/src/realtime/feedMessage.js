@@ -1,0 +1,44 @@
+import { fileURLToPath } from 'node:url';
+import protobuf from 'protobufjs';
+
+export const TRIP_RELATIONSHIP = {
+  scheduled: 0,
+  added: 1,
+  cancelled: 3,
+  duplicated: 6,
+  deleted: 7,
+  new: 8,
+};
+export const STOP_RELATIONSHIP = { scheduled: 0, skipped: 1, noData: 2 };
+
+const DIFFERENTIAL = 1;
+const VEHICLE_ACCESS = { 2: true, 3: false };
+const SCHEMA_PATH = fileURLToPath(new URL('./gtfsRealtime.proto', import.meta.url));
+
+export const FeedMessage = protobuf.loadSync(SCHEMA_PATH).lookupType('FeedMessage');
+
+/** Decodes a GTFS-Realtime message. Throws if `bytes` are malformed or not a full dataset. */
+export function decodeFeedMessage(bytes) {
+  const message = FeedMessage.decode(Buffer.from(bytes.buffer, bytes.byteOffset, bytes.length));
+  if (message.header.incrementality === DIFFERENTIAL) {
+    throw new Error('incrementality DIFFERENTIAL is not supported');
+  }
+  return message;
+}
+
+/** An absent field reads as its default value, such as 0, so presence needs its own test. */
+export function hasField(message, field) {
+  return message !== null && Object.hasOwn(message, field);
+}
+
+/** Returns a 64-bit POSIX time as a number, or null if it is absent or 0. */
+export function readEpochSeconds(message, field) {
+  return hasField(message, field) ? message[field].toNumber() || null : null;
+}
+
+/** Returns whether a VehicleDescriptor is wheelchair accessible, or null if it does not say. */
+export function readVehicleAccess(vehicle) {
+  if (vehicle === null) return null;
+  if (hasField(vehicle.dutch, 'wheelchairAccessible')) return vehicle.dutch.wheelchairAccessible;
+  return VEHICLE_ACCESS[vehicle.wheelchairAccessible] ?? null;
+}

@@ -1,0 +1,25 @@
+import { NONE } from '../gtfs/constants.js';
+import { buildLiveOverlay } from '../routing/liveOverlay.js';
+import { createStringTable, packStrings } from '../snapshot/stringTable.js';
+import { readAlerts } from './alerts.js';
+import { getLiveTripKey } from './liveLookup.js';
+import { readLiveTrips } from './liveTrips.js';
+
+/**
+ * Builds the snapshot-safe live state that search, departures and journeys all read.
+ * `messages` is `[{ message, receivedAt }]`, with `receivedAt` in epoch seconds.
+ */
+export function buildLiveState(timetable, messages) {
+  const { liveTrips, unmatchedCount } = readLiveTrips(timetable.feed, messages);
+  return {
+    keys: createStringTable(liveTrips.map(getLiveTripKey)),
+    // Stored as JSON in shared memory, so that a thread parses only the few trips that it shows.
+    trips: packStrings(liveTrips.map((liveTrip) => JSON.stringify(liveTrip))),
+    addedTrips: liveTrips.flatMap(({ tripIndex, stopIndices }, liveTripIndex) =>
+      tripIndex === NONE ? { liveTripIndex, stopIndices } : [],
+    ),
+    alerts: readAlerts(messages),
+    overlay: buildLiveOverlay(timetable, liveTrips),
+    unmatchedCount,
+  };
+}
