@@ -1,4 +1,5 @@
 import { QueryClientProvider } from '@tanstack/react-query';
+import { StatusBar } from 'expo-status-bar';
 import { useEffect, useState } from 'react';
 import { GestureHandlerRootView } from 'react-native-gesture-handler';
 import { queryClient } from './src/api/queryClient';
@@ -7,10 +8,13 @@ import ToastHost from './src/components/ToastHost';
 import { DeviceContext } from './src/device/DeviceContext';
 import { initializeApp } from './src/initializeApp';
 import RootNavigator from './src/navigation/RootNavigator';
+import OnboardingScreen from './src/screens/onboarding/OnboardingScreen';
+import { usePreferencesStore } from './src/stores/preferencesStore';
 
 /** `device` holds the phone's services; the entry point builds it. */
 export default function App({ device }) {
   const [isReady, setIsReady] = useState(false);
+  const hasOnboarded = usePreferencesStore((state) => state.hasOnboarded);
 
   useEffect(() => {
     initializeApp(device)
@@ -28,7 +32,8 @@ export default function App({ device }) {
       <QueryClientProvider client={queryClient}>
         <GestureHandlerRootView>
           <DirectionView>
-            <RootNavigator />
+            <StatusBar style="auto" />
+            {hasOnboarded ? <RootNavigator /> : <OnboardingScreen />}
             <ToastHost />
           </DirectionView>
         </GestureHandlerRootView>

@@ -2,6 +2,7 @@ import Ionicons from '@expo/vector-icons/Ionicons';
 import MaterialCommunityIcons from '@expo/vector-icons/MaterialCommunityIcons';
 import { apiClient } from './api/client';
 import { connectQueryClient, queryClient } from './api/queryClient';
+import { restoreSession } from './api/session';
 import { activateLanguage, getDeviceLanguage } from './i18n/i18n';
 import { setDeviceClock } from './stores/clockStore';
 import { hydrateStores } from './stores/createPersistedStore';
@@ -23,6 +24,7 @@ async function runInitialization(device) {
     Ionicons.loadFont(),
     MaterialCommunityIcons.loadFont(),
   ]);
+  await restoreSession(device);
 }
 
 /** Runs once per `device`. It needs no screen, so a background task can await it too. */

@@ -4,10 +4,10 @@ import {
   useNavigationContainerRef,
 } from '@react-navigation/native';
 import { createNativeStackNavigator } from '@react-navigation/native-stack';
-import { StatusBar } from 'expo-status-bar';
 import { useEffect } from 'react';
 import { useDevice } from '../device/DeviceContext';
 import { useLanguage } from '../i18n/useLanguage';
+import { getPendingOrderId } from '../stores/purchaseStore';
 import { useTheme } from '../theme/useTheme';
 import { openTab } from './openTab';
 import { FULL_SCREENS, TAB_SCREENS } from './screens';
@@ -35,14 +35,20 @@ export default function RootNavigator() {
     [notifications, navigationRef],
   );
 
+  // The system can end the app while the traveller pays in a bank's app.
+  function resumePendingOrder() {
+    const orderId = getPendingOrderId();
+    if (orderId) navigationRef.navigate('PaymentConfirmation', { orderId });
+  }
+
   return (
     <NavigationContainer
       ref={navigationRef}
+      onReady={resumePendingOrder}
       theme={theme}
       direction={direction}
       documentTitle={{ enabled: false }}
     >
-      <StatusBar style="auto" />
       <Stack.Navigator screenOptions={{ headerShown: false }}>
         <Stack.Screen name="Tabs" component={TabNavigator} />
         {Object.entries(FULL_SCREENS).map(([name, component]) => (

@@ -1,4 +1,6 @@
 import { createBottomTabNavigator } from '@react-navigation/bottom-tabs';
+import { useIsSwipeAvailable } from '../screens/swipe/useIsSwipeAvailable';
+import { useSwipeSync } from '../screens/swipe/useSwipeSync';
 import PlanStack from './PlanStack';
 import { TAB_SCREENS } from './screens';
 import TabBar from './TabBar';
@@ -6,12 +8,14 @@ import TabBar from './TabBar';
 const Tab = createBottomTabNavigator();
 
 export default function TabNavigator() {
+  const isSwipeAvailable = useIsSwipeAvailable();
+  useSwipeSync();
   return (
     <Tab.Navigator screenOptions={{ headerShown: false }} tabBar={(props) => <TabBar {...props} />}>
       <Tab.Screen name="Plan" component={PlanStack} />
-      {TAB_SCREENS.Tickets && <Tab.Screen name="Tickets" component={TAB_SCREENS.Tickets} />}
-      {TAB_SCREENS.Swipe && <Tab.Screen name="Swipe" component={TAB_SCREENS.Swipe} />}
-      {TAB_SCREENS.Account && <Tab.Screen name="Account" component={TAB_SCREENS.Account} />}
+      <Tab.Screen name="Tickets" component={TAB_SCREENS.Tickets} />
+      {isSwipeAvailable && <Tab.Screen name="Swipe" component={TAB_SCREENS.Swipe} />}
+      <Tab.Screen name="Account" component={TAB_SCREENS.Account} />
     </Tab.Navigator>
   );
 }

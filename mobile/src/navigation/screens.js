@@ -1,6 +1,7 @@
 import accountScreens from '../screens/account/routes';
 import checkoutScreens from '../screens/checkout/routes';
 import guidanceScreens from '../screens/guidance/routes';
+import onboardingScreens from '../screens/onboarding/routes';
 import plannerScreens from '../screens/planner/routes';
 import stopScreens from '../screens/stops/routes';
 import supportScreens from '../screens/support/routes';
@@ -8,6 +9,7 @@ import swipeScreens from '../screens/swipe/routes';
 import ticketScreens from '../screens/tickets/routes';
 
 const { Planner, Results, NearbyStops, Tickets, Swipe, Account, ...fullScreens } = {
+  ...onboardingScreens,
   ...plannerScreens,
   ...stopScreens,
   ...checkoutScreens,

@@ -1,5 +1,6 @@
 import { TRANSIT_MODES } from '@perron/rules/journeys';
 import { createPersistedStore } from './createPersistedStore';
+import { resetWithUserData } from './userData';
 
 /** Stands in for a Place until the search reads the phone's position. */
 export const CURRENT_LOCATION = { isCurrentLocation: true };
@@ -19,6 +20,7 @@ export const useQueryStore = createPersistedStore(
   },
   { partialize: ({ from, to, time, timeMode, ...options }) => options },
 );
+resetWithUserData(useQueryStore);
 
 export function updateQuery(changes) {
   useQueryStore.setState(changes);

@@ -1,3 +1,11 @@
-import PlannerScreen from './PlannerScreen';
+import JourneyDetailScreen from './detail/JourneyDetailScreen';
+import PlannerScreen from './home/PlannerScreen';
+import PlaceSearchScreen from './places/PlaceSearchScreen';
+import ResultsScreen from './results/ResultsScreen';
 
-export default { Planner: PlannerScreen };
+export default {
+  Planner: PlannerScreen,
+  PlaceSearch: PlaceSearchScreen,
+  Results: ResultsScreen,
+  JourneyDetail: JourneyDetailScreen,
+};

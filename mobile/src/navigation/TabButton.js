@@ -1,0 +1,51 @@
+import { useTranslation } from 'react-i18next';
+import Icon from '../components/Icon';
+import Touchable from '../components/Touchable';
+import Typography from '../components/Typography';
+import { createThemedStyles } from '../theme/createThemedStyles';
+import { RADIUS } from '../theme/metrics';
+
+const ICON_BY_TAB = {
+  Plan: 'navigate',
+  Tickets: 'ticket',
+  Swipe: 'swap-horizontal',
+  Account: 'person',
+};
+
+export default function TabButton({ tabName, selected, onPress }) {
+  const { t } = useTranslation();
+  const styles = useStyles();
+  const color = selected ? 'primaryText' : 'muted';
+  const icon = selected ? ICON_BY_TAB[tabName] : `${ICON_BY_TAB[tabName]}-outline`;
+  return (
+    <Touchable
+      role="tab"
+      aria-selected={selected}
+      onPress={onPress}
+      style={[styles.tab, selected && styles.selected]}
+    >
+      <Icon name={icon} size={22} color={color} />
+      <Typography
+        variant="tag"
+        weight={selected ? 'semibold' : 'medium'}
+        color={color}
+        align="center"
+        maxFontSizeMultiplier={1.4}
+      >
+        {t(`tabs.${tabName}`)}
+      </Typography>
+    </Touchable>
+  );
+}
+
+const useStyles = createThemedStyles((colors) => ({
+  tab: {
+    flex: 1,
+    minHeight: 52,
+    alignItems: 'center',
+    justifyContent: 'center',
+    gap: 1,
+    borderRadius: RADIUS.card,
+  },
+  selected: { backgroundColor: colors.primaryTint },
+}));

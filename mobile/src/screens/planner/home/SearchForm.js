@@ -1,0 +1,53 @@
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+import Button from '../../../components/Button';
+import Card from '../../../components/Card';
+import IconButton from '../../../components/IconButton';
+import { usePermission } from '../../../hooks/usePermission';
+import { updateQuery, useQueryStore } from '../../../stores/queryStore';
+import PreferenceSwitch from '../options/PreferenceSwitch';
+import WheelchairSwitch from '../options/WheelchairSwitch';
+import PlaceField from './PlaceField';
+import TimeField from './TimeField';
+
+export default function SearchForm({ onEditPlace, onSearch }) {
+  const { t } = useTranslation();
+  const query = useQueryStore();
+  const { isGranted: hasLocation } = usePermission('location');
+  const [from, to] = [query.from, query.to].map((place) =>
+    place?.isCurrentLocation && !hasLocation ? null : place,
+  );
+
+  function submitForm() {
+    if (!from) onEditPlace('from');
+    else if (!to) onEditPlace('to');
+    else onSearch();
+  }
+
+  return (
+    <Card style={styles.form}>
+      <View style={styles.places}>
+        <PlaceField field="from" place={from} onPress={onEditPlace} />
+        <PlaceField field="to" place={to} onPress={onEditPlace} />
+        <IconButton
+          raised
+          icon="swap-vertical"
+          color="primaryText"
+          label={t('planner.swap')}
+          onPress={() => updateQuery({ from: to, to: from })}
+          style={styles.swap}
+        />
+      </View>
+      <TimeField />
+      <PreferenceSwitch />
+      <WheelchairSwitch />
+      <Button icon="search" label={t('planner.search')} onPress={submitForm} />
+    </Card>
+  );
+}
+
+const styles = StyleSheet.create({
+  form: { padding: 12, gap: 4 },
+  places: { gap: 6, justifyContent: 'center' },
+  swap: { position: 'absolute', end: 10 },
+});

@@ -1,0 +1,90 @@
+import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import IconButton from '../../../components/IconButton';
+import ListGroup from '../../../components/ListGroup';
+import ListRow from '../../../components/ListRow';
+import Screen from '../../../components/Screen';
+import ScreenHeader from '../../../components/ScreenHeader';
+import TextField from '../../../components/TextField';
+import { usePermission } from '../../../hooks/usePermission';
+import { CURRENT_LOCATION } from '../../../stores/queryStore';
+import { choosePlace, NAMED_PLACES } from './choosePlace';
+import PlaceMatches from './PlaceMatches';
+import SavedPlaces from './SavedPlaces';
+
+export default function PlaceSearchScreen({ navigation, route }) {
+  const { field } = route.params;
+  const { t } = useTranslation();
+  const locationPermission = usePermission('location');
+  const [typedText, setTypedText] = useState('');
+  const searchText = typedText.trim();
+  const isJourneyEnd = !NAMED_PLACES.includes(field);
+
+  function selectPlace(place) {
+    choosePlace(field, place);
+    navigation.goBack();
+  }
+
+  async function selectCurrentLocation() {
+    if ((await locationPermission.requestPermission()) === 'granted') selectPlace(CURRENT_LOCATION);
+  }
+
+  const clearButton = (
+    <IconButton
+      icon="close-circle"
+      color="outline"
+      label={t('common.clear')}
+      onPress={() => setTypedText('')}
+    />
+  );
+  const header = (
+    <ScreenHeader title={t(`placeFields.${field}`)} onBack={navigation.goBack}>
+      <TextField
+        autoFocus
+        hideLabel
+        icon="search"
+        label={t('placeSearch.placeholder')}
+        autoCorrect={false}
+        enterKeyHint="search"
+        maxLength={100}
+        value={typedText}
+        onChangeText={setTypedText}
+        trailing={typedText !== '' && clearButton}
+      />
+    </ScreenHeader>
+  );
+
+  if (searchText !== '') {
+    return (
+      <Screen header={header}>
+        <PlaceMatches searchText={searchText} onSelect={selectPlace} />
+      </Screen>
+    );
+  }
+  return (
+    <Screen header={header}>
+      <ListGroup>
+        {isJourneyEnd && locationPermission.status !== 'denied' && (
+          <ListRow
+            icon="locate"
+            tone="success"
+            title={t('planner.currentLocation')}
+            onPress={selectCurrentLocation}
+          />
+        )}
+        <ListRow
+          icon="map-outline"
+          tone="success"
+          title={t('placeSearch.pickOnMap')}
+          onPress={() => navigation.navigate('MapPicker', { field })}
+        />
+      </ListGroup>
+      {isJourneyEnd && (
+        <SavedPlaces
+          onSelect={selectPlace}
+          onSetNamedPlace={(name) => navigation.push('PlaceSearch', { field: name })}
+        />
+      )}
+    </Screen>
+  );
+}

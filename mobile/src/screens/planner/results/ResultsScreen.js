@@ -1,0 +1,20 @@
+import { useIsFocused } from '@react-navigation/native';
+import DutchTimeNote from '../../../components/DutchTimeNote';
+import Screen from '../../../components/Screen';
+import ResultsHeader from './ResultsHeader';
+import SearchOutcome from './SearchOutcome';
+import { useJourneySearch } from './useJourneySearch';
+
+export default function ResultsScreen({ navigation }) {
+  const { search, showPage } = useJourneySearch({ isVisible: useIsFocused() });
+  return (
+    <Screen header={<ResultsHeader onBack={navigation.goBack} />}>
+      <DutchTimeNote />
+      <SearchOutcome
+        search={search}
+        onShowPage={showPage}
+        onSelect={(journey, tags) => navigation.navigate('JourneyDetail', { journey, tags })}
+      />
+    </Screen>
+  );
+}
