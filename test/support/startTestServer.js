@@ -67,6 +67,11 @@ export async function startTestServer(options = {}) {
       return { user, token, api: createApiClient(server.url, token) };
     },
 
+    getMailedCode(email) {
+      const message = server.context.mailer.messages.find(({ to }) => to === email);
+      return message.text.match(/\d{6}/)[0];
+    },
+
     async startSecondInstance(partOverrides = {}) {
       const { close, ...instance } = await startInstance({ ...server.parts, ...partOverrides });
       extraInstances.push({ close });

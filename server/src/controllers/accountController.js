@@ -1,5 +1,6 @@
 import { codeRequestSchema, createProfileSchema, tokenRequestSchema } from '@perron/rules/accounts';
 import { getBearerToken } from '../middlewares/requireUser.js';
+import { deleteAccount } from '../services/accounts/accountDeletion.js';
 import { revokeAuthToken } from '../services/accounts/authTokens.js';
 import { requestSignInCode, signInWithCode } from '../services/accounts/signIn.js';
 import { updateProfile } from '../services/accounts/users.js';
@@ -51,4 +52,9 @@ export function getProfile(req, res) {
 export async function patchProfile({ context, user, body }, res) {
   const changes = createProfileSchema(context.clock.now()).parse(body);
   res.json({ user: serializeUser(await updateProfile(context, user.id, changes)) });
+}
+
+export async function deleteProfile({ context, user }, res) {
+  await deleteAccount(context, user.id);
+  res.sendStatus(204);
 }

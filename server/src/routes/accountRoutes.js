@@ -1,5 +1,6 @@
 import { Router } from 'express';
 import {
+  deleteProfile,
   deleteToken,
   getProfile,
   patchProfile,
@@ -22,6 +23,7 @@ accountRoutes.delete('/api/auth/tokens/current', requireUser, deleteToken);
 
 accountRoutes.get('/api/me', requireUser, getProfile);
 accountRoutes.patch('/api/me', requireUser, patchProfile);
+accountRoutes.delete('/api/me', requireUser, deleteProfile);
 
 accountRoutes.get('/api/companions', requireUser, getCompanions);
 accountRoutes.post('/api/companions', requireUser, postCompanion);
