@@ -2,6 +2,7 @@ import { createHash } from 'node:crypto';
 import { PAYMENT_METHODS } from '@perron/rules/paymentMethods';
 import { createPageRoutes } from '../stand-ins/payments/pageRoutes.js';
 import { createPaymentStandIn } from '../stand-ins/payments/provider.js';
+import { seedPurchases } from '../stand-ins/payments/seedPurchases.js';
 import { TEST_CARDS } from '../testCards.js';
 
 const ED25519_PKCS8_PREFIX = Buffer.from('302e020100300506032b657004220420', 'hex');
@@ -23,5 +24,9 @@ export function setUpPayments({ url, publicUrl }) {
     parts: { paymentProvider: standIn.provider },
     router: createPageRoutes(standIn),
     cards: Object.values(TEST_CARDS).map(({ label, number }) => ({ label, number })),
+    async afterStart(context) {
+      // A test can hand in another provider, which does not know the stand-in's cards.
+      if (context.paymentProvider === standIn.provider) await seedPurchases(context);
+    },
   };
 }

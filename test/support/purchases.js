@@ -1,4 +1,14 @@
 import { randomUUID } from 'node:crypto';
+import { SAMPLE_TRIP_QUERY } from '@perron/dev/stand-ins/payments/seedPurchases';
+
+/** Returns the fastest sample journey from Amsterdam to Utrecht that leaves after `time`. */
+export async function findJourneyForSale(api, time) {
+  const { body } = await api
+    .post('/api/journeys/search')
+    .send({ ...SAMPLE_TRIP_QUERY, time })
+    .expect(200);
+  return body.journeys[0];
+}
 
 /** Posts an order for the signed-in user alone, by card. `overrides` replace fields of the body. */
 export function postOrder(api, journey, { idempotencyKey = randomUUID(), ...overrides } = {}) {

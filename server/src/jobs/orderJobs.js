@@ -1,1 +1,18 @@
-export const orderJobs = [];
+import { sendDueReceipts } from '../services/orders/receipts.js';
+import { reconcilePayments } from '../services/orders/reconciliation.js';
+import { deleteRemovedMethods } from '../services/paymentMethods/methodRemoval.js';
+import { reconcileMethodSetups } from '../services/paymentMethods/methodSetups.js';
+import { sendDueRefunds } from '../services/refunds/refundDelivery.js';
+import { extendDelayedTickets } from '../services/tickets/ticketExtension.js';
+
+const EVERY_FIVE_SECONDS = '*/5 * * * * *';
+const EVERY_MINUTE = '* * * * *';
+
+export const orderJobs = [
+  { name: 'reconcile-payments', schedule: EVERY_FIVE_SECONDS, run: reconcilePayments },
+  { name: 'reconcile-method-setups', schedule: EVERY_FIVE_SECONDS, run: reconcileMethodSetups },
+  { name: 'send-refunds', schedule: EVERY_FIVE_SECONDS, run: sendDueRefunds },
+  { name: 'send-receipts', schedule: EVERY_MINUTE, run: sendDueReceipts },
+  { name: 'extend-tickets', schedule: EVERY_MINUTE, run: extendDelayedTickets },
+  { name: 'delete-removed-methods', schedule: EVERY_MINUTE, run: deleteRemovedMethods },
+];

@@ -25,7 +25,7 @@ export function findOrders({ database }, text) {
   return database
     .select({ order: orders, email: users.email })
     .from(orders)
-    .innerJoin(users, eq(users.id, orders.userId))
+    .leftJoin(users, eq(users.id, orders.userId))
     .where(getSearchCondition(text))
     .orderBy(desc(orders.createdAt), desc(orders.number))
     .limit(MAX_RESULT_COUNT);
