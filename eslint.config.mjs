@@ -31,7 +31,7 @@ function createImportBoundary([workspace, allowedWorkspaces]) {
     (name) => name !== workspace && !allowedWorkspaces.includes(name),
   );
   const pattern = {
-    regex: `^(@perron/|(\\.\\./)+)(${forbidden.join('|')})(/|$)`,
+    regex: `^@perron/(${forbidden.join('|')})(/|$)|^(\\.\\./)+(dev|test|bench|\\w+/src)/`,
     message: `${workspace} may import only these workspaces: [${allowedWorkspaces.join(', ')}].`,
   };
   return {

@@ -1,6 +1,7 @@
 import { QueryClientProvider } from '@tanstack/react-query';
 import { StatusBar } from 'expo-status-bar';
 import { useEffect, useState } from 'react';
+import { ErrorBoundary } from 'react-error-boundary';
 import { GestureHandlerRootView } from 'react-native-gesture-handler';
 import { queryClient } from './src/api/queryClient';
 import DirectionView from './src/components/DirectionView';
@@ -8,6 +9,7 @@ import ToastHost from './src/components/ToastHost';
 import { DeviceContext } from './src/device/DeviceContext';
 import { initializeApp } from './src/initializeApp';
 import RootNavigator from './src/navigation/RootNavigator';
+import CrashScreen from './src/screens/crash/CrashScreen';
 import OnboardingScreen from './src/screens/onboarding/OnboardingScreen';
 import { usePreferencesStore } from './src/stores/preferencesStore';
 
@@ -33,7 +35,12 @@ export default function App({ device }) {
         <GestureHandlerRootView>
           <DirectionView>
             <StatusBar style="auto" />
-            {hasOnboarded ? <RootNavigator /> : <OnboardingScreen />}
+            <ErrorBoundary
+              FallbackComponent={CrashScreen}
+              onError={(error) => device.crashReports.captureError(error)}
+            >
+              {hasOnboarded ? <RootNavigator /> : <OnboardingScreen />}
+            </ErrorBoundary>
             <ToastHost />
           </DirectionView>
         </GestureHandlerRootView>

@@ -1,4 +1,4 @@
-import polylineCodec from '@googlemaps/polyline-codec';
+import polyline from '@mapbox/polyline';
 
 const EARTH_RADIUS_METERS = 6_371_000;
 const RADIANS_PER_DEGREE = Math.PI / 180;
@@ -20,9 +20,9 @@ export function getDistanceMeters(from, to) {
 
 /** Encodes `{ lat, lon }` points as the polyline string that the API calls a `shape`. */
 export function encodeShape(points) {
-  return polylineCodec.encode(points.map(({ lat, lon }) => [lat, lon]));
+  return polyline.encode(points.map(({ lat, lon }) => [lat, lon]));
 }
 
 export function decodeShape(shape) {
-  return polylineCodec.decode(shape).map(([lat, lon]) => ({ lat, lon }));
+  return polyline.decode(shape).map(([lat, lon]) => ({ lat, lon }));
 }

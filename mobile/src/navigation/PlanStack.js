@@ -11,9 +11,7 @@ export default function PlanStack() {
     <Stack.Navigator screenOptions={{ headerShown: false }}>
       <Stack.Screen name="Planner" component={PLAN_TAB_SCREENS.Planner} />
       {hasJourneyEnds && <Stack.Screen name="Results" component={PLAN_TAB_SCREENS.Results} />}
-      {PLAN_TAB_SCREENS.NearbyStops && (
-        <Stack.Screen name="NearbyStops" component={PLAN_TAB_SCREENS.NearbyStops} />
-      )}
+      <Stack.Screen name="NearbyStops" component={PLAN_TAB_SCREENS.NearbyStops} />
     </Stack.Navigator>
   );
 }

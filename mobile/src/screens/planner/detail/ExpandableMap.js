@@ -4,6 +4,7 @@ import { StyleSheet, View } from 'react-native';
 import { useSafeAreaFrame } from 'react-native-safe-area-context';
 import IconButton from '../../../components/IconButton';
 import JourneyMap from '../../../components/map/JourneyMap';
+import { useSharedMarkers } from '../../../components/shared/useSharedMarkers';
 import { RADIUS } from '../../../theme/metrics';
 
 const MAP_PADDING = { top: 0, bottom: RADIUS.sheet };
@@ -12,11 +13,13 @@ export default function ExpandableMap({ journey }) {
   const { t } = useTranslation();
   const frame = useSafeAreaFrame();
   const [isExpanded, setIsExpanded] = useState(false);
+  const { markers, sheet } = useSharedMarkers([journey.from, journey.to]);
   return (
     <View>
       <JourneyMap
         key={isExpanded}
         journey={journey}
+        extraMarkers={markers}
         padding={MAP_PADDING}
         style={{ height: frame.height * (isExpanded ? 0.66 : 0.27) }}
       />
@@ -28,6 +31,7 @@ export default function ExpandableMap({ journey }) {
         onPress={() => setIsExpanded(!isExpanded)}
         style={styles.toggle}
       />
+      {sheet}
     </View>
   );
 }

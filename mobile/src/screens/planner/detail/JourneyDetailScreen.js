@@ -4,6 +4,7 @@ import { useLiveJourney } from '../../../api/journeys';
 import Divider from '../../../components/Divider';
 import Screen from '../../../components/Screen';
 import ScreenHeader from '../../../components/ScreenHeader';
+import SharedBikeOffer from '../../../components/shared/SharedBikeOffer';
 import { startBasket } from '../../../stores/basketStore';
 import { createThemedStyles } from '../../../theme/createThemedStyles';
 import { getCardShadow, GUTTER, RADIUS } from '../../../theme/metrics';
@@ -50,6 +51,7 @@ export default function JourneyDetailScreen({ navigation, route }) {
         <JourneySummary journey={journey} tags={route.params.tags ?? []} />
         <Divider />
         <Timeline journey={journey} onOpenWalk={openWalk} />
+        <SharedBikeOffer journey={journey} />
         <Divider />
         <JourneyTotals journey={journey} />
       </View>

@@ -10,6 +10,7 @@ import NextTicketCard from '../../../components/tickets/NextTicketCard';
 import { useIsOnline } from '../../../hooks/useIsOnline';
 import { updateQuery } from '../../../stores/queryStore';
 import { createThemedStyles } from '../../../theme/createThemedStyles';
+import NearbyStopsLink from './NearbyStopsLink';
 import PlannerHero from './PlannerHero';
 import RecentSearches from './RecentSearches';
 import SearchForm from './SearchForm';
@@ -46,6 +47,7 @@ export default function PlannerScreen({ navigation }) {
         />
       )}
       <DutchTimeNote />
+      <NearbyStopsLink onPress={() => navigation.navigate('NearbyStops')} />
       <NextTicketCard onOpen={navigation.navigate} />
       <RecentSearches onSelect={repeatSearch} />
     </Screen>
