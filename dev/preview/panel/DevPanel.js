@@ -1,5 +1,6 @@
-import { QueryClient, QueryClientProvider } from '@tanstack/react-query';
+import { QueryClientProvider } from '@tanstack/react-query';
 
+import { devQueryClient } from '../devQueryClient';
 import ClockSection from './ClockSection';
 import LoginsSection from './LoginsSection';
 import MailboxSection from './MailboxSection';
@@ -7,20 +8,14 @@ import NotificationsSection from './NotificationsSection';
 import PhoneSection from './PhoneSection';
 import PositionSection from './PositionSection';
 import SwipeSection from './SwipeSection';
+import VehicleSection from './VehicleSection';
 import './panel.css';
-
-// The panel has its own client, which keeps working while the app is offline.
-const queryClient = new QueryClient({
-  defaultOptions: {
-    queries: { networkMode: 'always', retry: false },
-    mutations: { networkMode: 'always' },
-  },
-});
 
 export default function DevPanel() {
   return (
-    <QueryClientProvider client={queryClient}>
+    <QueryClientProvider client={devQueryClient}>
       <aside className="panel" aria-label="Dev controls" lang="en" dir="ltr">
+        <VehicleSection />
         <SwipeSection />
         <PositionSection />
         <ClockSection />

@@ -1,1 +1,3 @@
-export default {};
+import LiveTripScreen from './LiveTripScreen';
+
+export default { LiveTrip: LiveTripScreen };

@@ -1,0 +1,80 @@
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+import { describeAlert } from '../../guidance/describeAlert';
+import { useGuidedTrip } from '../../guidance/useGuidedTrip';
+import { useFormatters } from '../../i18n/useFormatters';
+import { CONTROL_HEIGHT, GUTTER } from '../../theme/metrics';
+import { useTheme } from '../../theme/useTheme';
+import Icon from '../Icon';
+import Touchable from '../Touchable';
+import Typography from '../Typography';
+
+const URGENT_ALERT_TYPES = [
+  'getOff',
+  'disruption',
+  'departurePlatform',
+  'transfer',
+  'leave',
+  'connectionAtRisk',
+];
+// The strip is always on screen, so very large text would leave no room for the screen itself.
+const TEXT_PROPS = { color: 'onFill', maxFontSizeMultiplier: 1.4 };
+
+function findMostUrgentAlert(alerts) {
+  return URGENT_ALERT_TYPES.map((type) => alerts.find((alert) => alert.type === type)).find(
+    Boolean,
+  );
+}
+
+/** Summarises the guided trip on other screens. It renders nothing while there is none. */
+export default function GuidanceStrip({ onPress }) {
+  const { t } = useTranslation();
+  const { colors } = useTheme();
+  const { formatDuration, formatSpokenDuration } = useFormatters();
+  const trip = useGuidedTrip();
+  if (!trip) return null;
+
+  const { phase, leg, target, disruption } = trip.progress;
+  const alert = findMostUrgentAlert(trip.dueAlerts);
+  const caption = alert ? describeAlert(alert).title : t(`guidancePhases.${phase}`);
+  const hasCountdown = phase !== 'arrived' && !disruption;
+  const spokenCountdown = hasCountdown && formatSpokenDuration(target.remainingMinutes);
+
+  return (
+    <Touchable
+      aria-label={[t('guidance.title'), caption, target.label, spokenCountdown]
+        .filter(Boolean)
+        .join(', ')}
+      onPress={onPress}
+      style={[styles.strip, { backgroundColor: alert ? colors.accent : colors.sign }]}
+    >
+      <Icon name={alert ? 'notifications' : leg.mode} size={24} color="onFill" />
+      <View style={styles.texts}>
+        <Typography variant="tag" weight="medium" {...TEXT_PROPS}>
+          {caption}
+        </Typography>
+        <Typography variant="label" {...TEXT_PROPS}>
+          {target.label}
+        </Typography>
+      </View>
+      {hasCountdown && (
+        <Typography tabular variant="header" weight="bold" {...TEXT_PROPS}>
+          {formatDuration(target.remainingMinutes)}
+        </Typography>
+      )}
+      <Icon name="chevron-up" size={18} color="onFill" />
+    </Touchable>
+  );
+}
+
+const styles = StyleSheet.create({
+  strip: {
+    minHeight: CONTROL_HEIGHT,
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: 12,
+    paddingHorizontal: GUTTER,
+    paddingVertical: 8,
+  },
+  texts: { flex: 1 },
+});

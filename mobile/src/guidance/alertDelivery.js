@@ -1,0 +1,84 @@
+import { getAlerts } from '@perron/rules/guidance/alerts';
+import { AccessibilityInfo } from 'react-native';
+import { getNow, useClockStore } from '../stores/clockStore';
+import { getGuidedJourney, useGuidanceStore } from '../stores/guidanceStore';
+import { describeAlert } from './describeAlert';
+
+// Android can deliver a scheduled notification late, so a running app shows an alert itself. The
+// scheduled copy is the fallback, and trails by more than the interval between two wakes.
+const FALLBACK_DELAY_MS = 20_000;
+
+function createNotification(alert) {
+  return { id: alert.id, ...describeAlert(alert), data: { screen: 'LiveTrip' } };
+}
+
+function createFallbackNotification(alert) {
+  const deviceTime = alert.at - useClockStore.getState().serverOffsetMs;
+  return { ...createNotification(alert), at: deviceTime + FALLBACK_DELAY_MS };
+}
+
+function markDelivered(alertId) {
+  useGuidanceStore.setState(({ deliveredAlertIds, scheduledNotifications }) => ({
+    deliveredAlertIds: [...deliveredAlertIds, alertId],
+    scheduledNotifications: scheduledNotifications.filter(({ id }) => id !== alertId),
+  }));
+}
+
+async function deliverAlert(device, alert, canNotify) {
+  const notification = createNotification(alert);
+  await device.notifications.cancel(alert.id);
+  if (canNotify) {
+    await device.notifications.show(notification);
+  } else {
+    await device.vibration.vibrate();
+    AccessibilityInfo.announceForAccessibility(notification.title);
+  }
+  markDelivered(alert.id);
+}
+
+function isSameNotification(first, second) {
+  return ['id', 'at', 'title', 'body'].every((key) => first[key] === second[key]);
+}
+
+function excludeNotifications(notifications, excluded) {
+  return notifications.filter(
+    (first) => !excluded.some((second) => isSameNotification(first, second)),
+  );
+}
+
+async function replaceScheduledNotifications(device, notifications) {
+  const { scheduledNotifications } = useGuidanceStore.getState();
+  const outdated = excludeNotifications(scheduledNotifications, notifications);
+  const added = excludeNotifications(notifications, scheduledNotifications);
+  if (outdated.length === 0 && added.length === 0) return;
+
+  for (const { id } of outdated) await device.notifications.cancel(id);
+  for (const notification of added) await device.notifications.schedule(notification);
+  useGuidanceStore.setState({ scheduledNotifications: notifications });
+}
+
+/**
+ * Delivers each due alert of the guided journey once, and schedules the future ones. With no
+ * journey it cancels everything. Calls must not overlap.
+ */
+export async function syncAlerts(device) {
+  const canNotify = (await device.notifications.getPermission()) === 'granted';
+  useGuidanceStore
+    .getState()
+    .scheduledNotifications.filter((notification) => notification.at <= device.clock.now())
+    .forEach((notification) => markDelivered(notification.id));
+
+  const now = getNow();
+  const journey = getGuidedJourney();
+  const { deliveredAlertIds } = useGuidanceStore.getState();
+  const alerts = journey ? getAlerts(journey, now, deliveredAlertIds) : [];
+  const pendingAlerts = alerts.filter((alert) => !deliveredAlertIds.includes(alert.id));
+  const dueAlerts = pendingAlerts.filter((alert) => alert.at <= now);
+  const futureAlerts = pendingAlerts.filter((alert) => alert.at > now);
+
+  for (const alert of dueAlerts) await deliverAlert(device, alert, canNotify);
+  await replaceScheduledNotifications(
+    device,
+    canNotify ? futureAlerts.map(createFallbackNotification) : [],
+  );
+}

@@ -1,0 +1,67 @@
+import { isRide } from '@perron/rules/journeys';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+import LegNotices from '../../components/journey/LegNotices';
+import PlatformSign from '../../components/journey/PlatformSign';
+import ListGroup from '../../components/ListGroup';
+import ListRow from '../../components/ListRow';
+import {
+  describeAlert,
+  describeArrival,
+  describeLine,
+  describeWalk,
+} from '../../guidance/describeAlert';
+import { useFormatters } from '../../i18n/useFormatters';
+import ModeCircle from './ModeCircle';
+
+/** What follows the current ride: its new arrival platform, the later rides and the last walk. */
+export default function NextSteps({ trip: { journey, progress, dueAlerts } }) {
+  const { t } = useTranslation();
+  const { formatTime } = useFormatters();
+  const platformAlerts = dueAlerts.filter((alert) => alert.type === 'arrivalPlatform');
+  const laterRides = progress.rides.slice(1);
+  const lastLeg = journey.legs[journey.legs.length - 1];
+  if (platformAlerts.length === 0 && laterRides.length === 0 && isRide(lastLeg)) return null;
+
+  return (
+    <ListGroup>
+      {platformAlerts.map((alert) => (
+        <ListRow
+          key={alert.id}
+          icon="swap-horizontal"
+          tone="warning"
+          title={t('guidance.platformChange')}
+          subtitle={describeAlert(alert).body}
+          trailing={
+            <PlatformSign large platform={alert.platform} plannedPlatform={alert.plannedPlatform} />
+          }
+        />
+      ))}
+      {laterRides.map(({ firstLeg: leg, lastLeg: arrivalLeg }) => (
+        <View key={leg.tripId}>
+          <ListRow
+            leading={<ModeCircle mode={leg.mode} />}
+            title={t('guidance.nextRide', {
+              line: describeLine(leg),
+              time: formatTime(leg.departAt),
+            })}
+            subtitle={describeArrival(arrivalLeg)}
+            trailing={
+              <PlatformSign large platform={leg.platform} plannedPlatform={leg.plannedPlatform} />
+            }
+          />
+          {leg.notices.length > 0 && (
+            <View style={styles.notices}>
+              <LegNotices leg={leg} />
+            </View>
+          )}
+        </View>
+      ))}
+      {!isRide(lastLeg) && <ListRow icon="walk" title={describeWalk(lastLeg)} />}
+    </ListGroup>
+  );
+}
+
+const styles = StyleSheet.create({
+  notices: { gap: 8, paddingHorizontal: 14, paddingBottom: 12 },
+});
