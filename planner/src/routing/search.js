@@ -3,6 +3,7 @@ import { getStationIndex } from '../gtfs/feedAccess.js';
 import { getDayIndexAt } from '../gtfs/serviceDays.js';
 import { createWalkRouter } from '../streets/walkRouter.js';
 import { findCandidates } from './candidates.js';
+import { findEmptyReason } from './emptyReason.js';
 import { getNetwork } from './network/networkCache.js';
 import { createRequest } from './request.js';
 import { createSearchSpace } from './searchSpace.js';
@@ -17,14 +18,8 @@ function isSamePlace(feed, { origin, destination }) {
   return getDistanceMeters(origin.point, destination.point) <= SAME_PLACE_METERS;
 }
 
-function createEmptyResult(type, obstacleStopIndex = null) {
+function createEmptyResult({ type, obstacleStopIndex = null }) {
   return { itineraries: [], earlier: null, later: null, emptyReason: { type, obstacleStopIndex } };
-}
-
-function getEmptyReasonType(feed, { time, traveller }) {
-  const dayIndex = getDayIndexAt(feed, time);
-  if (dayIndex < 0 || dayIndex >= feed.dayCount) return 'outside_timetable';
-  return traveller.wheelchair ? 'no_accessible_route' : 'no_route';
 }
 
 /** The next page continues in the direction of the search; the previous page searches back. */
@@ -51,14 +46,16 @@ export function searchItineraries({ timetable, fareTable, liveOverlay, walkRoute
     walkRouter: walkRouter ?? createWalkRouter(),
   };
   const request = createRequest(engine, query);
-  if (isSamePlace(timetable.feed, request)) return createEmptyResult('same_place');
-  const obstacleStop = request.origin.obstacleStop ?? request.destination.obstacleStop;
-  if (obstacleStop !== null) return createEmptyResult('no_accessible_route', obstacleStop);
+  if (isSamePlace(timetable.feed, request)) return createEmptyResult({ type: 'same_place' });
+  const obstacleStopIndex = request.origin.obstacleStop ?? request.destination.obstacleStop;
+  if (obstacleStopIndex !== null) {
+    return createEmptyResult({ type: 'no_accessible_route', obstacleStopIndex });
+  }
 
   const space = createSearchSpace(engine, request);
   const found = findCandidates(engine, request, space);
   if (found.candidates.length === 0 && !found.walk) {
-    return createEmptyResult(getEmptyReasonType(timetable.feed, request));
+    return createEmptyResult(findEmptyReason(engine, query));
   }
   const selection = selectCandidates(found);
   const itineraries = selection.selected

@@ -76,12 +76,13 @@ export function getSpecificity({ feed, transferRules }, rule) {
   return specificity;
 }
 
-/** Returns the most specific of `rules` whose `side` matches `end`, or NO_RULE. */
+/** Returns the most specific of `rules` whose `side` matches `end`; on a tie, the first row. */
 export function selectRule(timetable, rules, side, end) {
   let selected = NO_RULE;
   for (const rule of rules) {
     if (!matchesEnd(timetable.feed, side, rule, end)) continue;
-    if (getSpecificity(timetable, rule) > getSpecificity(timetable, selected)) selected = rule;
+    const lead = getSpecificity(timetable, rule) - getSpecificity(timetable, selected);
+    if (lead > 0 || (lead === 0 && rule < selected)) selected = rule;
   }
   return selected;
 }

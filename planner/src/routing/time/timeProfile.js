@@ -39,15 +39,27 @@ function getMaxDurationOf(paths) {
   return getMaxDuration(Math.min(...paths.map((path) => path.arrival - path.departure)));
 }
 
-/** Counts the paths that no other one beats on departure and arrival alone. */
-function countConnections(paths) {
+/** Counts the paths within the duration bound that no other beats on departure and arrival. */
+function countConnections(allPaths) {
+  const maxDuration = getMaxDurationOf(allPaths);
+  const paths = allPaths.filter((path) => path.arrival - path.departure <= maxDuration);
   const isBeatenBy = (path, other) =>
     other !== path && other.departure >= path.departure && other.arrival <= path.arrival;
   return paths.filter((path) => !paths.some((other) => isBeatenBy(path, other))).length;
 }
 
+function getLookahead({ startTime }) {
+  return { start: startTime, end: startTime + FIRST_JOURNEY_LOOKAHEAD_SECONDS };
+}
+
+/** Returns a path with the earliest arrival, or undefined when none leaves within 24 hours. */
+export function findFirstPath(space) {
+  return findEarliestArrivals(space, getLookahead(space)).at(-1);
+}
+
 /** Returns the departure window and its paths, given `firstPath`, which arrives earliest. */
-function searchWindow(space, firstPath, lookahead, timeBounds) {
+function searchWindow(space, firstPath, timeBounds) {
+  const lookahead = getLookahead(space);
   const { start } = lookahead;
   const hourEnd = start + WINDOW_SECONDS;
   const findPaths = (window, knownPaths, latestArrival) =>
@@ -79,16 +91,14 @@ function searchWindow(space, firstPath, lookahead, timeBounds) {
  * `corridor` is `{ space, window, maxDuration, timeBounds }`, which bounds the search by cost.
  */
 export function findTimeProfile(fullSpace) {
-  const start = fullSpace.startTime;
-  const lookahead = { start, end: start + FIRST_JOURNEY_LOOKAHEAD_SECONDS };
-  const firstPath = findEarliestArrivals(fullSpace, lookahead).at(-1);
+  const firstPath = findFirstPath(fullSpace);
   if (!firstPath) return null;
 
   const longestDuration = getMaxDurationOf([firstPath]);
   const horizon = firstPath.arrival + THIN_SERVICE_WINDOW_SECONDS + longestDuration;
-  const space = restrictToPeriod(fullSpace, start, horizon);
+  const space = restrictToPeriod(fullSpace, fullSpace.startTime, horizon);
   const timeBounds = computeTimeBounds(space, longestDuration);
-  const { window, paths } = searchWindow(space, firstPath, lookahead, timeBounds);
+  const { window, paths } = searchWindow(space, firstPath, timeBounds);
 
   const latestArrival = Math.max(...paths.map((path) => path.arrival));
   const afterWindow = { start: window.end + 1, end: latestArrival };
