@@ -42,6 +42,11 @@ export function hasStairs(tags) {
   return tags.highway === 'steps' && tags.wheelchair !== 'yes' && tags['ramp:wheelchair'] !== 'yes';
 }
 
+/** The address register uses the formal name of Den Haag; timetables and travellers do not. */
+export function getAddressTown(tags) {
+  return tags['addr:city'] === "'s-Gravenhage" ? 'Den Haag' : tags['addr:city'];
+}
+
 function getOtherNames(tags) {
   const names = Object.keys(tags)
     .filter((key) => NAME_KEY.test(key))
@@ -60,7 +65,7 @@ export function describePlace(tags) {
   return {
     kind: 'landmark',
     ...names,
-    town: tags['addr:city'],
+    town: getAddressTown(tags),
     importance: tags.wikipedia ? 0.7 : 0,
   };
 }

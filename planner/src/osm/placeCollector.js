@@ -1,6 +1,6 @@
 import { createPointIndex } from '../collections/pointIndex.js';
 import { TOWN_RADIUS_METERS } from '../places/transitPlaces.js';
-import { describePlace, getPostcode } from './osmTags.js';
+import { describePlace, getAddressTown, getPostcode } from './osmTags.js';
 
 const MAX_OUTLINE_NODE_COUNT = 8;
 const POSTCODE_RADIUS_METERS = 1000;
@@ -45,7 +45,7 @@ export function createPlaceCollector() {
       });
     }
     const postcode = postcodes.get(label);
-    postcode.town ??= tags['addr:city'];
+    postcode.town ??= getAddressTown(tags);
     postcode.addressCount++;
     postcode.lat += (lat - postcode.lat) / postcode.addressCount;
     postcode.lon += (lon - postcode.lon) / postcode.addressCount;

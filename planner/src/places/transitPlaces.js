@@ -4,6 +4,8 @@ import { createPointIndex } from '../collections/pointIndex.js';
 // Two towns with one name, such as Valkenburg, are further apart than the ends of any one town.
 export const SAME_TOWN_METERS = 20_000;
 export const TOWN_RADIUS_METERS = 8000;
+// Below 1, so that a town's main station outranks an equally busy junction.
+const MAX_TRAFFIC_IMPORTANCE = 0.85;
 
 /** Dutch stop names have the form "Town, Name". */
 function getTownPrefix(label) {
@@ -35,7 +37,9 @@ export function listTransitPlaces(timetableStops, mappedTowns) {
   const stops = sorted.map(({ stopId, label, lat, lon, modes, departureCount }) => {
     const kind = modes.includes('train') ? 'station' : 'stop';
     const isMainStation = kind === 'station' && label.endsWith(' Centraal');
-    const importance = isMainStation ? 1 : Math.log1p(departureCount) / maxLogCount;
+    const importance = isMainStation
+      ? 1
+      : (MAX_TRAFFIC_IMPORTANCE * Math.log1p(departureCount)) / maxLogCount;
     return { kind, stopId, label, lat, lon, modes, importance, town: getTownPrefix(label) };
   });
 
