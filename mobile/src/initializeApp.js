@@ -3,6 +3,8 @@ import MaterialCommunityIcons from '@expo/vector-icons/MaterialCommunityIcons';
 import { apiClient } from './api/client';
 import { connectQueryClient, queryClient } from './api/queryClient';
 import { restoreSession } from './api/session';
+import { prefetchSupportDetails } from './api/support';
+import { getGuidance } from './guidance/guidance';
 import { activateLanguage, getDeviceLanguage } from './i18n/i18n';
 import { setDeviceClock } from './stores/clockStore';
 import { hydrateStores } from './stores/createPersistedStore';
@@ -25,6 +27,9 @@ async function runInitialization(device) {
     MaterialCommunityIcons.loadFont(),
   ]);
   await restoreSession(device);
+  // Not awaited: the first screen must not wait for the network.
+  getGuidance(device).resume();
+  prefetchSupportDetails();
 }
 
 /** Runs once per `device`. It needs no screen, so a background task can await it too. */

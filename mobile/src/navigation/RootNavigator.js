@@ -4,47 +4,32 @@ import {
   useNavigationContainerRef,
 } from '@react-navigation/native';
 import { createNativeStackNavigator } from '@react-navigation/native-stack';
-import { useEffect } from 'react';
-import { useDevice } from '../device/DeviceContext';
+import { useState } from 'react';
 import { useLanguage } from '../i18n/useLanguage';
-import { getPendingOrderId } from '../stores/purchaseStore';
 import { useTheme } from '../theme/useTheme';
-import { openTab } from './openTab';
-import { FULL_SCREENS, TAB_SCREENS } from './screens';
+import { FULL_SCREENS } from './screens';
 import TabNavigator from './TabNavigator';
+import { useLaunchNavigation } from './useLaunchNavigation';
 
 const Stack = createNativeStackNavigator();
 
 export default function RootNavigator() {
   const { colors, isDark } = useTheme();
   const { direction } = useLanguage();
-  const { notifications } = useDevice();
   const navigationRef = useNavigationContainerRef();
+  const [isReady, setIsReady] = useState(false);
   const theme = {
     ...DefaultTheme,
     dark: isDark,
     colors: { ...DefaultTheme.colors, background: colors.background },
   };
 
-  useEffect(
-    () =>
-      notifications.subscribeToOpen(({ screen, params }) => {
-        if (screen in TAB_SCREENS) openTab(navigationRef, screen);
-        else navigationRef.navigate(screen, params);
-      }),
-    [notifications, navigationRef],
-  );
-
-  // The system can end the app while the traveller pays in a bank's app.
-  function resumePendingOrder() {
-    const orderId = getPendingOrderId();
-    if (orderId) navigationRef.navigate('PaymentConfirmation', { orderId });
-  }
+  useLaunchNavigation(navigationRef, isReady);
 
   return (
     <NavigationContainer
       ref={navigationRef}
-      onReady={resumePendingOrder}
+      onReady={() => setIsReady(true)}
       theme={theme}
       direction={direction}
       documentTitle={{ enabled: false }}

@@ -1,4 +1,5 @@
 import { View } from 'react-native';
+import GuidanceStrip from '../components/guidance/GuidanceStrip';
 import { createThemedStyles } from '../theme/createThemedStyles';
 import { GUTTER } from '../theme/metrics';
 import TabButton from './TabButton';
@@ -14,16 +15,19 @@ export default function TabBar({ state, navigation, insets }) {
   }
 
   return (
-    <View role="tablist" style={[styles.bar, { paddingBottom: Math.max(insets.bottom, 8) }]}>
-      {state.routes.map((route) => (
-        <TabButton
-          key={route.key}
-          tabName={route.name}
-          selected={route === selectedRoute}
-          onPress={() => selectTab(route)}
-        />
-      ))}
-    </View>
+    <>
+      <GuidanceStrip onPress={() => navigation.navigate('LiveTrip')} />
+      <View role="tablist" style={[styles.bar, { paddingBottom: Math.max(insets.bottom, 8) }]}>
+        {state.routes.map((route) => (
+          <TabButton
+            key={route.key}
+            tabName={route.name}
+            selected={route === selectedRoute}
+            onPress={() => selectTab(route)}
+          />
+        ))}
+      </View>
+    </>
   );
 }
 

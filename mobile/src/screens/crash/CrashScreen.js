@@ -12,7 +12,7 @@ import { useTicketStore } from '../../stores/ticketStore';
 export default function CrashScreen({ resetErrorBoundary }) {
   const { t } = useTranslation();
   const tickets = useTicketStore((state) => state.tickets);
-  const { active, upcoming } = groupTicketsByPeriod(tickets ?? [], useNow());
+  const { active, upcoming } = groupTicketsByPeriod(tickets, useNow());
   return (
     <Screen
       header={<ScreenHeader title={t('crash.title')} />}

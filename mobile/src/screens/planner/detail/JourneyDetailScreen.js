@@ -5,6 +5,7 @@ import Divider from '../../../components/Divider';
 import Screen from '../../../components/Screen';
 import ScreenHeader from '../../../components/ScreenHeader';
 import SharedBikeOffer from '../../../components/shared/SharedBikeOffer';
+import { useStartGuidance } from '../../../guidance/useStartGuidance';
 import { startBasket } from '../../../stores/basketStore';
 import { createThemedStyles } from '../../../theme/createThemedStyles';
 import { getCardShadow, GUTTER, RADIUS } from '../../../theme/metrics';
@@ -19,6 +20,7 @@ export default function JourneyDetailScreen({ navigation, route }) {
   const { t } = useTranslation();
   const styles = useStyles();
   const journey = useLiveJourney(route.params.journey);
+  const { startGuidance } = useStartGuidance();
 
   function buyTickets() {
     startBasket(journey);
@@ -42,7 +44,12 @@ export default function JourneyDetailScreen({ navigation, route }) {
     <Screen
       header={<ScreenHeader title={t('journey.title')} onBack={navigation.goBack} />}
       footer={
-        <JourneyActions journey={journey} onBuy={buyTickets} onFindAnother={findAnotherJourney} />
+        <JourneyActions
+          journey={journey}
+          onStartGuidance={() => startGuidance({ journey })}
+          onBuy={buyTickets}
+          onFindAnother={findAnotherJourney}
+        />
       }
       contentStyle={styles.content}
     >

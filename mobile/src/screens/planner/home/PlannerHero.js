@@ -1,7 +1,6 @@
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import Logo from '../../../components/Logo';
-import Row from '../../../components/Row';
 import Typography from '../../../components/Typography';
 import { useUser } from '../../../stores/authStore';
 import { createThemedStyles } from '../../../theme/createThemedStyles';
@@ -15,7 +14,7 @@ export default function PlannerHero() {
   const styles = useStyles();
   const firstName = useUser()?.displayName?.split(' ')[0];
   return (
-    <Row gap={12} style={styles.hero}>
+    <View style={styles.hero}>
       <Logo outlined size={46} />
       <View style={styles.texts}>
         <Typography variant="detail" weight="medium" color="onFill">
@@ -25,12 +24,15 @@ export default function PlannerHero() {
           {t('planner.title')}
         </Typography>
       </View>
-    </Row>
+    </View>
   );
 }
 
 const useStyles = createThemedStyles((colors) => ({
   hero: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: 12,
     marginHorizontal: -GUTTER,
     marginBottom: -FORM_OVERLAP,
     paddingHorizontal: GUTTER,

@@ -8,8 +8,10 @@ import Notice from '../../../components/Notice';
 import Screen from '../../../components/Screen';
 import NextTicketCard from '../../../components/tickets/NextTicketCard';
 import { useIsOnline } from '../../../hooks/useIsOnline';
-import { updateQuery } from '../../../stores/queryStore';
+import { usePermission } from '../../../hooks/usePermission';
+import { updateQuery, useQueryStore } from '../../../stores/queryStore';
 import { createThemedStyles } from '../../../theme/createThemedStyles';
+import NamedDestinations from './NamedDestinations';
 import NearbyStopsLink from './NearbyStopsLink';
 import PlannerHero from './PlannerHero';
 import RecentSearches from './RecentSearches';
@@ -21,10 +23,23 @@ export default function PlannerScreen({ navigation }) {
   const insets = useSafeAreaInsets();
   const isFocused = useIsFocused();
   const isOnline = useIsOnline();
+  const { isGranted: hasLocation } = usePermission('location');
+  const query = useQueryStore();
 
-  function repeatSearch({ from, to }) {
+  // Without location permission, "Current location" counts as an empty field.
+  function getUsablePlace(place) {
+    return place?.isCurrentLocation && !hasLocation ? null : place;
+  }
+
+  function editPlace(field) {
+    navigation.navigate('PlaceSearch', { field });
+  }
+
+  function startSearch({ from, to }) {
     updateQuery({ from, to });
-    navigation.navigate('Results');
+    if (!getUsablePlace(from)) editPlace('from');
+    else if (!getUsablePlace(to)) editPlace('to');
+    else navigation.navigate('Results');
   }
 
   return (
@@ -35,8 +50,10 @@ export default function PlannerScreen({ navigation }) {
       {isFocused && <StatusBar style="light" />}
       <PlannerHero />
       <SearchForm
-        onEditPlace={(field) => navigation.navigate('PlaceSearch', { field })}
-        onSearch={() => navigation.navigate('Results')}
+        from={getUsablePlace(query.from)}
+        to={getUsablePlace(query.to)}
+        onEditPlace={editPlace}
+        onSearch={() => startSearch(query)}
       />
       {!isOnline && (
         <Notice
@@ -49,7 +66,11 @@ export default function PlannerScreen({ navigation }) {
       <DutchTimeNote />
       <NearbyStopsLink onPress={() => navigation.navigate('NearbyStops')} />
       <NextTicketCard onOpen={navigation.navigate} />
-      <RecentSearches onSelect={repeatSearch} />
+      <NamedDestinations
+        onSelect={(to) => startSearch({ from: query.from, to })}
+        onSetNamedPlace={editPlace}
+      />
+      <RecentSearches onSelect={startSearch} />
     </Screen>
   );
 }

@@ -3,27 +3,14 @@ import { StyleSheet, View } from 'react-native';
 import Button from '../../../components/Button';
 import Card from '../../../components/Card';
 import IconButton from '../../../components/IconButton';
-import { usePermission } from '../../../hooks/usePermission';
-import { updateQuery, useQueryStore } from '../../../stores/queryStore';
+import { updateQuery } from '../../../stores/queryStore';
 import PreferenceSwitch from '../options/PreferenceSwitch';
 import WheelchairSwitch from '../options/WheelchairSwitch';
 import PlaceField from './PlaceField';
 import TimeField from './TimeField';
 
-export default function SearchForm({ onEditPlace, onSearch }) {
+export default function SearchForm({ from, to, onEditPlace, onSearch }) {
   const { t } = useTranslation();
-  const query = useQueryStore();
-  const { isGranted: hasLocation } = usePermission('location');
-  const [from, to] = [query.from, query.to].map((place) =>
-    place?.isCurrentLocation && !hasLocation ? null : place,
-  );
-
-  function submitForm() {
-    if (!from) onEditPlace('from');
-    else if (!to) onEditPlace('to');
-    else onSearch();
-  }
-
   return (
     <Card style={styles.form}>
       <View style={styles.places}>
@@ -41,7 +28,7 @@ export default function SearchForm({ onEditPlace, onSearch }) {
       <TimeField />
       <PreferenceSwitch />
       <WheelchairSwitch />
-      <Button icon="search" label={t('planner.search')} onPress={submitForm} />
+      <Button icon="search" label={t('planner.search')} onPress={onSearch} />
     </Card>
   );
 }

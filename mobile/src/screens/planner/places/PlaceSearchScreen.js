@@ -8,9 +8,12 @@ import ScreenHeader from '../../../components/ScreenHeader';
 import TextField from '../../../components/TextField';
 import { usePermission } from '../../../hooks/usePermission';
 import { CURRENT_LOCATION } from '../../../stores/queryStore';
-import { choosePlace, NAMED_PLACES } from './choosePlace';
+import { choosePlace } from './choosePlace';
+import { NAMED_PLACES } from './namedPlaces';
 import PlaceMatches from './PlaceMatches';
 import SavedPlaces from './SavedPlaces';
+
+const MIN_SEARCH_LENGTH = 2;
 
 export default function PlaceSearchScreen({ navigation, route }) {
   const { field } = route.params;
@@ -54,7 +57,7 @@ export default function PlaceSearchScreen({ navigation, route }) {
     </ScreenHeader>
   );
 
-  if (searchText !== '') {
+  if (searchText.length >= MIN_SEARCH_LENGTH) {
     return (
       <Screen header={header}>
         <PlaceMatches searchText={searchText} onSelect={selectPlace} />

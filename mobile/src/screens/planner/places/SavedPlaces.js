@@ -8,10 +8,8 @@ import {
   setNamedPlace,
   useSavedPlacesStore,
 } from '../../../stores/savedPlacesStore';
-import { NAMED_PLACES } from './choosePlace';
+import { NAMED_PLACE_ICONS, NAMED_PLACES } from './namedPlaces';
 import PlaceList from './PlaceList';
-
-const ICON_BY_NAME = { home: 'home-outline', work: 'briefcase-outline' };
 
 export default function SavedPlaces({ onSelect, onSetNamedPlace }) {
   const { t } = useTranslation();
@@ -26,7 +24,7 @@ export default function SavedPlaces({ onSelect, onSetNamedPlace }) {
           return (
             <ListRow
               key={name}
-              icon={ICON_BY_NAME[name]}
+              icon={NAMED_PLACE_ICONS[name]}
               title={t(`placeFields.${name}`)}
               subtitle={place?.label ?? t('placeSearch.setPlace')}
               onPress={() => (place ? onSelect(place) : onSetNamedPlace(name))}

@@ -1,7 +1,6 @@
 import { updateQuery } from '../../../stores/queryStore';
 import { saveRecentPlace, setNamedPlace } from '../../../stores/savedPlacesStore';
-
-export const NAMED_PLACES = ['home', 'work'];
+import { NAMED_PLACES } from './namedPlaces';
 
 /** `field` is `from`, `to`, `home` or `work`. */
 export function choosePlace(field, place) {

@@ -1,29 +1,28 @@
 import { useIsFocused } from '@react-navigation/native';
-import DutchTimeNote from '../../../components/DutchTimeNote';
+import { useEffect } from 'react';
 import Screen from '../../../components/Screen';
-import SharedTransportSection from '../../../components/shared/SharedTransportSection';
+import { useQueryStore } from '../../../stores/queryStore';
 import ResultsHeader from './ResultsHeader';
-import SearchOutcome from './SearchOutcome';
-import { useJourneySearch } from './useJourneySearch';
+import SearchResults from './SearchResults';
 
 export default function ResultsScreen({ navigation }) {
-  const { search, showPage } = useJourneySearch({ isVisible: useIsFocused() });
-  const firstJourney = search.data?.journeys[0];
+  const isFocused = useIsFocused();
+  const hasJourneyEnds = useQueryStore(({ from, to }) => Boolean(from && to));
+
+  // Signing out on another tab empties the query while this screen stays mounted.
+  useEffect(() => {
+    if (isFocused && !hasJourneyEnds) navigation.goBack();
+  }, [isFocused, hasJourneyEnds, navigation]);
+
+  if (!hasJourneyEnds) return null;
+
   return (
     <Screen header={<ResultsHeader onBack={navigation.goBack} />}>
-      <DutchTimeNote />
-      <SearchOutcome
-        search={search}
-        onShowPage={showPage}
+      <SearchResults
+        isVisible={isFocused}
         onSelect={(journey, tags) => navigation.navigate('JourneyDetail', { journey, tags })}
+        onOpenMap={(place) => navigation.navigate('SharedMap', { place })}
       />
-      {firstJourney && (
-        <SharedTransportSection
-          from={firstJourney.from}
-          to={firstJourney.to}
-          onOpenMap={(place) => navigation.navigate('SharedMap', { place })}
-        />
-      )}
     </Screen>
   );
 }
