@@ -51,13 +51,18 @@ export const INTERCITY_LINES = [
   {
     ...INTERCITY,
     startMinutes: [5, 6],
-    calls: `asd:2a 6 ass:7/8 11 hlm:6/3 5 had 16 ledn:9/4 10 laa:5/6 4 gv:4/6 7 dt 8 sdm:3/5
+    calls: `asd:2a 6 ass:7/8 10 hlm:6/3 4 had 14 ledn:9/4 10 laa:5/6 4 gv:4/6 7 dt 8 sdm:3/5
       7 rtd:6/9 3 rtb:3/2 ~brd 12 ddr:5/2 ~zlw 24 rsd:4/1 10 bgn 10 rb 8 krg 9 gs 13 mdb 7 vs`,
   },
   {
     ...INTERCITY,
     startMinutes: [20, 18],
     calls: 'asd:1 6 ass:7/8 11 hlm:6/3 5 had 16 ledn:9/4 11 gvc:10',
+  },
+  {
+    ...INTERCITY,
+    startMinutes: [12, 13],
+    calls: 'asd:13a 6 ass:11/12 ~asdl 11 shl:5/3 ~hfd 16 ledn:9/4 12 gv:4/6 7 dt ~sdm 12 rtd:8',
   },
   {
     ...INTERCITY,

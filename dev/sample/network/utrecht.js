@@ -66,7 +66,7 @@ export const UTRECHT_LINES = [
     ...BUS,
     name: '8',
     startMinutes: [15, 3],
-    calls: `jaarbeurszijde:C5 4 vredenburg 1 neude 1 janskerkhof 2 schouwburg 2 spoorwegmuseum
+    calls: `jaarbeurszijde:C5 4 vredenburg ~neude 2 janskerkhof 2 schouwburg 2 spoorwegmuseum
       3 wilhelminapark 3 diakonessenhuis`,
   },
 ];

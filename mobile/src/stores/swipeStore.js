@@ -14,16 +14,21 @@ export const useSwipeStore = createPersistedStore('swipe', {
 
 resetWithUserData(useSwipeStore);
 
+/** Leaving the area dismisses a completed trip's summary, which would keep the tab visible. */
 export function setWasInsideArea(wasInsideArea) {
   useSwipeStore.setState({ wasInsideArea });
+  if (!wasInsideArea && useSwipeStore.getState().endedTrip?.status === 'completed')
+    dismissEndedTrip();
 }
 
 /** Stores the server's version of `trip`, if it is running, has just ended or is summarized. */
 export function storeTrip(trip) {
-  const { runningTrip, endedTrip } = useSwipeStore.getState();
+  const { runningTrip, pendingSwipeOut, endedTrip } = useSwipeStore.getState();
   if (trip.status === 'in_progress') {
     // A response that was overtaken by the swipe-out still reports the trip as running.
-    if (trip.id !== endedTrip?.id) useSwipeStore.setState({ runningTrip: trip, endedTrip: null });
+    const isStale = trip.id === endedTrip?.id;
+    if (!isStale && !pendingSwipeOut)
+      useSwipeStore.setState({ runningTrip: trip, endedTrip: null });
   } else if (trip.id === runningTrip?.id) {
     useSwipeStore.setState({ runningTrip: null, pendingSwipeOut: null, endedTrip: trip });
   } else if (trip.id === endedTrip?.id) {

@@ -6,7 +6,7 @@ import { useDevice } from '../../device/DeviceContext';
 import { GUTTER } from '../../theme/metrics';
 
 const CARD_OVERLAP = 28;
-const MAP_PADDING = { top: 8, bottom: CARD_OVERLAP };
+const MAP_PADDING = { top: 0, bottom: CARD_OVERLAP + 12 };
 
 /** A map that takes the height its `children` leave, with their first card overlapping it. */
 export default function SwipeMapLayout({ position, markers, lines, children }) {

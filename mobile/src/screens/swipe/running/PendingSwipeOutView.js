@@ -47,7 +47,7 @@ export default function PendingSwipeOutView({ trip, swipeOut, header, onOpen }) 
           icon="cloud-upload-outline"
           tone="warning"
           title={t('swipe.swipedOut')}
-          message={t('swipe.swipeOutSaved')}
+          message={isSignedIn ? t('swipe.swipeOutSaved') : t('errors.unauthorized')}
         />
       )}
     </Screen>

@@ -12,9 +12,11 @@ export function getTripMapFeatures(trip, quote, colors) {
   };
   if (!quote || quote.distanceMeters === 0) return { markers: [startMarker], lines: [] };
 
+  const [startTown] = trip.startStop.label.split(', ');
   const stopMarkers = quote.stops.slice(1).map((stop) => ({
     ...stop,
     id: stop.stopId,
+    label: stop.label.replace(`${startTown}, `, ''),
     anchor: 'center',
     emphasized: stop.stopId === quote.nearestStop.stopId,
     element: <StopDot color={quote.mode} />,

@@ -1,4 +1,5 @@
 import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
 
 import Card from '../../../components/Card';
 import Divider from '../../../components/Divider';
@@ -14,7 +15,7 @@ import { useFormatters } from '../../../i18n/useFormatters';
 import PayingMethodRow from '../PayingMethodRow';
 import NearestStop from './NearestStop';
 
-export default function SwipeInCard({ areaQuery, onOpen }) {
+export default function SwipeInCard({ areaQuery, position, onOpen }) {
   const { t } = useTranslation();
   const { formatPrice } = useFormatters();
   const isOnline = useIsOnline();
@@ -33,7 +34,12 @@ export default function SwipeInCard({ areaQuery, onOpen }) {
         <Divider />
         <NearestStop
           {...nearest}
-          onShowWalk={() => onOpen('WalkDirections', { to: nearest.stop })}
+          onShowWalk={() =>
+            onOpen('WalkDirections', {
+              from: { ...position, label: t('planner.currentLocation') },
+              to: nearest.stop,
+            })
+          }
         />
         <Divider />
         <AmountRow label={t('swipe.maximumFare')} value={formatPrice(maximumFareCents)} />
@@ -43,7 +49,7 @@ export default function SwipeInCard({ areaQuery, onOpen }) {
   }
 
   return (
-    <Card>
+    <Card style={styles.card}>
       {isOnline ? (
         <QueryContent query={areaQuery} cardCount={2}>
           {renderArea}
@@ -59,3 +65,7 @@ export default function SwipeInCard({ areaQuery, onOpen }) {
     </Card>
   );
 }
+
+const styles = StyleSheet.create({
+  card: { gap: 12 },
+});

@@ -74,7 +74,7 @@ export default function SwipeInView({ header, onOpen }) {
             onOpen={onOpen}
           />
         )}
-        {position && <SwipeInCard areaQuery={areaQuery} onOpen={onOpen} />}
+        {position && <SwipeInCard areaQuery={areaQuery} position={position} onOpen={onOpen} />}
       </SwipeMapLayout>
     </Screen>
   );
