@@ -1,0 +1,35 @@
+import NetInfo from '@react-native-community/netinfo';
+import { render, screen, waitFor } from '@testing-library/react-native';
+import * as SplashScreen from 'expo-splash-screen';
+import { AppRegistry } from 'react-native';
+import '../support/nativeNotifications';
+
+jest.mock('expo-constants', () => {
+  const actual = jest.requireActual('expo-constants');
+  const expoConfig = { scheme: 'perron', extra: { apiUrl: 'https://api.example.invalid' } };
+  return { ...actual, __esModule: true, default: { ...actual.default, expoConfig } };
+});
+jest.mock('expo-splash-screen');
+// These libraries require their native modules on import.
+jest.mock('@react-native-community/datetimepicker', () => 'DateTimePicker');
+jest.mock('react-native-maps', () => 'MapView');
+
+function loadRootComponent() {
+  const registerComponent = jest.spyOn(AppRegistry, 'registerComponent');
+  require('@perron/mobile/index');
+  const [, getComponent] = registerComponent.mock.lastCall;
+  return getComponent();
+}
+
+test('the production entry starts offline and replaces the splash screen with onboarding', async () => {
+  NetInfo.addEventListener.mockImplementation((listener) => {
+    listener({ isConnected: false });
+    return () => {};
+  });
+  const Root = loadRootComponent();
+
+  render(<Root />);
+
+  expect(await screen.findByText('Choose your language')).toBeOnTheScreen();
+  await waitFor(() => expect(SplashScreen.hideAsync).toHaveBeenCalled());
+});
