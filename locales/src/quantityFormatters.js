@@ -31,7 +31,7 @@ export function createQuantityFormatters(locales, t) {
     const roundedMeters = meters < 100 ? Math.round(meters) : Math.round(meters / 10) * 10;
     return roundedMeters < 1000
       ? t('units.meters', { value: formatNumber(roundedMeters) })
-      : t('units.kilometers', { value: formatNumber(roundedMeters / 1000) });
+      : t('units.kilometers', { value: formatNumber(meters / 1000) });
   }
 
   function formatCo2(grams) {

@@ -1,6 +1,6 @@
 import { copyFile, readFile, writeFile } from 'node:fs/promises';
 import { createRequire } from 'node:module';
-import { getDisplayedText } from '@perron/locales/displayedText';
+import { getDisplayedTexts } from '@perron/locales/displayedText';
 import { LANGUAGES } from '@perron/locales/languages';
 import subsetFont from 'subset-font';
 
@@ -41,7 +41,7 @@ for (const [script, source] of Object.entries(SOURCES)) {
   const languages = LANGUAGES.filter((language) => language.script === script);
   const names = languages.map((language) => language.nativeName).join('');
   const text = source.isSubset
-    ? LATIN_1_TEXT + languages.map((language) => getDisplayedText(language.tag)).join('')
+    ? LATIN_1_TEXT + languages.flatMap((language) => getDisplayedTexts(language.tag)).join('')
     : null;
 
   await writeFont(`${script}-regular.ttf`, await readSourceFont(source, '400Regular'), text);

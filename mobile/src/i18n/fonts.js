@@ -3,6 +3,7 @@ import { Inter_500Medium } from '@expo-google-fonts/inter/500Medium';
 import { Inter_600SemiBold } from '@expo-google-fonts/inter/600SemiBold';
 import { Inter_700Bold } from '@expo-google-fonts/inter/700Bold';
 import { getLanguage } from '@perron/locales/languages';
+import { isLatinText } from '@perron/locales/latinText';
 import { loadAsync, useFonts } from 'expo-font';
 import { SCRIPT_FONTS } from './scriptFonts';
 
@@ -17,9 +18,6 @@ const NATIVE_NAME_FONTS = Object.fromEntries(
   Object.entries(SCRIPT_FONTS).map(([script, fonts]) => [`${script}-names`, fonts.names]),
 );
 
-// Latin letters, punctuation, bidi controls, currency signs, arrows and mathematical operators.
-const LATIN_TEXT_PATTERN = /^[\s\u0020-\u024f\u2000-\u22ff]+$/;
-
 /** Loads Inter, and the fonts for the script of language `tag` if Inter does not cover it. */
 export function loadFonts(tag) {
   const { script } = getLanguage(tag);
@@ -30,14 +28,11 @@ export function loadFonts(tag) {
   });
 }
 
-/**
- * Returns the font family for language `tag`. If `text` is a string of Latin characters only, such
- * as a stop name, time or price, the family is Inter in every language.
- */
+/** Returns the font family for language `tag`, or Inter if the optional `text` is all Latin. */
 export function getFontFamily(tag, weight, text) {
   const { script } = getLanguage(tag);
-  const usesInter =
-    !SCRIPT_FONTS[script] || (typeof text === 'string' && LATIN_TEXT_PATTERN.test(text));
+  const isPrimitive = ['string', 'number'].includes(typeof text);
+  const usesInter = !SCRIPT_FONTS[script] || (isPrimitive && isLatinText(String(text)));
   return usesInter ? `inter-${weight}` : `${script}-${SCRIPT_WEIGHTS[weight]}`;
 }
 
