@@ -2,12 +2,10 @@ import { z } from 'zod';
 
 export const MAX_MESSAGE_LENGTH = 2000;
 
-export const messageTextSchema = z.string().trim().min(1).max(MAX_MESSAGE_LENGTH);
-
 export const chatMessageSchema = z.object({
   // Chosen by the sender, so that a retried request stores one message.
   clientId: z.guid(),
-  text: messageTextSchema,
+  text: z.string().trim().min(1).max(MAX_MESSAGE_LENGTH),
   orderId: z.guid().nullish(),
   swipeTripId: z.guid().nullish(),
 });

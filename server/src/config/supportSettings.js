@@ -1,1 +1,5 @@
-export const supportSettings = {};
+import { z } from 'zod';
+
+export const supportSettings = {
+  SUPPORT_PHONE: z.e164(),
+};
