@@ -1,0 +1,62 @@
+// Each action commits with its audit entry. The payment provider is called after the commit.
+import { eq } from 'drizzle-orm';
+import { ApiError } from '../../ApiError.js';
+import { refunds } from '../../models/refunds.js';
+import { resolvePaymentReview } from '../orders/orderReviews.js';
+import { sendRefund } from '../refunds/refundDelivery.js';
+import { requestOrderRefund } from '../refunds/refundRequests.js';
+import { settleDispute } from '../swipe/disputes.js';
+import { recordAction } from './auditLog.js';
+
+export async function refundOrder(context, agent, { orderId, reason }) {
+  const refundId = await context.database.transaction(async (transaction) => {
+    const refund = await requestOrderRefund(context, transaction, {
+      orderId,
+      origin: 'agent',
+      reason,
+    });
+    await recordAction(context, transaction, agent, {
+      action: 'order_refunded',
+      orderId,
+      amountCents: refund.amountCents,
+      note: reason,
+    });
+    return refund.id;
+  });
+  await sendRefund(context, refundId);
+}
+
+export async function settleTrip(context, agent, { tripId, fareCents, reason }) {
+  const refundId = await context.database.transaction(async (transaction) => {
+    const { trip, refund } = await settleDispute(context, transaction, {
+      tripId,
+      fareCents,
+      reason,
+    });
+    await recordAction(context, transaction, agent, {
+      action: 'dispute_settled',
+      orderId: trip.orderId,
+      swipeTripId: tripId,
+      amountCents: fareCents,
+      note: reason,
+    });
+    return refund?.id;
+  });
+  if (refundId) await sendRefund(context, refundId);
+}
+
+export async function retryRefund(context, agent, refundId) {
+  const { database } = context;
+  const [refund] = await database.select().from(refunds).where(eq(refunds.id, refundId));
+  if (!refund) throw new ApiError('not_found');
+  const { orderId, amountCents } = refund;
+  await recordAction(context, database, agent, { action: 'refund_retried', orderId, amountCents });
+  await sendRefund(context, refundId);
+}
+
+export async function closePaymentReview(context, agent, orderId) {
+  await context.database.transaction(async (transaction) => {
+    await resolvePaymentReview(context, transaction, orderId);
+    await recordAction(context, transaction, agent, { action: 'payment_reviewed', orderId });
+  });
+}
