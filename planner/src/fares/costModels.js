@@ -1,5 +1,11 @@
 // A cost model gives every route its rates, for one criterion: cents or grams of CO₂.
-import { createOperatorRates, createRate, FIRST_RAIL_GROUP, FREE_RATES } from './rates.js';
+import {
+  createOperatorRates,
+  createRate,
+  FIRST_RAIL_GROUP,
+  FREE_RATES,
+  LOCAL_GROUP,
+} from './rates.js';
 
 // Grams of CO₂e per passenger-km (per vehicle-km for a car), for planning without a fare table.
 const DEFAULT_CO2_GRAMS_PER_KM = { train: 30, metro: 57, tram: 57, bus: 104, ferry: 104, car: 190 };
@@ -16,7 +22,7 @@ export function findOperator(feed, fareTable, route) {
 }
 
 /** `maxSavings[group]` is the most that a rate of that group saves on the next boarding. */
-export function createCostModel(ratesByRoute) {
+function createCostModel(ratesByRoute) {
   const maxSavings = [0];
   for (const { group, baseCost } of ratesByRoute.flat()) {
     while (maxSavings.length <= group) maxSavings.push(0);
@@ -53,6 +59,25 @@ function createPriceModel(feed, fareTable) {
   return createCostModel(feed.routes.map(createRouteRates));
 }
 
+/**
+ * A chain of local rides pays the base fare of its first ride, which a mirrored search meets last.
+ * So there a chain starts at the lowest base fare, and pays the remainder where it ends.
+ */
+function mirrorPriceModel({ ratesByRoute, maxSavings }) {
+  const localRates = ratesByRoute.flat().filter((rate) => rate.group === LOCAL_GROUP);
+  const highestBase = maxSavings[LOCAL_GROUP];
+  const lowestBase = localRates.reduce((low, rate) => Math.min(low, rate.baseCost), highestBase);
+
+  function mirrorRate(rate) {
+    if (rate.group !== LOCAL_GROUP) return rate;
+    const baseCost = rate.baseCost < Infinity ? lowestBase : Infinity;
+    const exitCost = Math.min(rate.baseCost, highestBase) - lowestBase;
+    return createRate({ ...rate, baseCost, exitCost });
+  }
+
+  return createCostModel(ratesByRoute.map((rates) => rates.map(mirrorRate)));
+}
+
 function createCo2Model(feed, fareTable) {
   return createCostModel(
     feed.routes.map(({ mode }) => [
@@ -61,11 +86,16 @@ function createCo2Model(feed, fareTable) {
   );
 }
 
-/** Returns `{ price, co2 }`, cached per feed for the latest `fareTable`, which may be null. */
+/** Returns `{ price, mirroredPrice, co2 }`, cached for the latest `fareTable`, which may be null. */
 export function getCostModels(feed, fareTable) {
   const cached = modelsByFeed.get(feed);
   if (cached && cached.fareTable === fareTable) return cached.models;
-  const models = { price: createPriceModel(feed, fareTable), co2: createCo2Model(feed, fareTable) };
+  const price = createPriceModel(feed, fareTable);
+  const models = {
+    price,
+    mirroredPrice: mirrorPriceModel(price),
+    co2: createCo2Model(feed, fareTable),
+  };
   modelsByFeed.set(feed, { fareTable, models });
   return models;
 }

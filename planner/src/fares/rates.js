@@ -10,8 +10,10 @@ export const LOCAL_TRANSFER_WINDOW_SECONDS = 35 * 60;
 
 const LOCAL_MODES = ['bus', 'tram', 'metro'];
 
-export function createRate({ group = NO_GROUP, baseCost = 0, costPerMeter = 0, supplement = 0 }) {
-  return { group, baseCost, costPerMeter, supplement };
+/** `exitCost` is due on leaving the group after this rate. Only mirrored models have one. */
+export function createRate(fields) {
+  const { group = NO_GROUP, baseCost = 0, costPerMeter = 0, supplement = 0, exitCost = 0 } = fields;
+  return { group, baseCost, costPerMeter, supplement, exitCost };
 }
 
 // A free ride carries a paid local base fare over to the next ride, but cannot start one.
@@ -41,19 +43,21 @@ export function createOperatorRates(operator, mode, firstRailGroup = FIRST_RAIL_
   ];
 }
 
-function getBaseCost(rate, previousRate) {
-  return rate.group !== NO_GROUP && rate.group === previousRate?.group ? 0 : rate.baseCost;
+function getBaseCost(rate, previousRate, isExpired) {
+  if (previousRate === null) return rate.baseCost;
+  const staysInGroup = rate.group !== NO_GROUP && rate.group === previousRate.group && !isExpired;
+  return staysInGroup ? 0 : previousRate.exitCost + rate.baseCost;
 }
 
 /** Returns the fixed cost of boarding at `rate`. `previousRate` is null for the first ride. */
 export function getBoardingCost(rate, previousRate, isLocalWindowExpired) {
   const isExpired = rate.group === LOCAL_GROUP && isLocalWindowExpired;
-  return (isExpired ? rate.baseCost : getBaseCost(rate, previousRate)) + rate.supplement;
+  return getBaseCost(rate, previousRate, isExpired) + rate.supplement;
 }
 
 /** Returns the fixed cost of staying on a vehicle that continues as a trip at `rate`. */
 export function getStaySeatedCost(rate, previousRate) {
-  return getBaseCost(rate, previousRate) + getStaySeatedSupplement(rate, previousRate);
+  return getBaseCost(rate, previousRate, false) + getStaySeatedSupplement(rate, previousRate);
 }
 
 export function getStaySeatedSupplement(rate, previousRate) {

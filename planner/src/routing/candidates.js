@@ -43,7 +43,8 @@ export function findCandidates(engine, request, space) {
   // No ride is cheaper or greener than walking all the way.
   if (!walk) {
     const models = getCostModels(engine.timetable.feed, engine.fareTable);
-    addLowestCostCandidate(models.price, (itinerary) => itinerary.priceCents ?? Infinity);
+    const priceModel = space.network.sign > 0 ? models.price : models.mirroredPrice;
+    addLowestCostCandidate(priceModel, (itinerary) => itinerary.priceCents ?? Infinity);
     addLowestCostCandidate(models.co2, (itinerary) => itinerary.co2Grams);
   }
   return { candidates, walk, nextPaths, maxDuration: corridor.maxDuration };

@@ -6,11 +6,13 @@ import { LOCAL_GROUP } from '../../fares/rates.js';
 // Equal distances that are summed in another order differ by floating-point noise.
 const COST_EPSILON = 1e-6;
 
-/** Returns the most that `other` can save on its next boarding compared with `label`. */
+/** Returns the most that `other` can still save on base fares compared with `label`. */
 function getFareAdvantage({ model, hasLocalWindow }, other, label) {
   const { group } = other.rate;
   const expiresEarlier = hasLocalWindow && group === LOCAL_GROUP && label.arrival < other.arrival;
-  return group === label.rate.group && !expiresEarlier ? 0 : model.maxSavings[group];
+  return group === label.rate.group && !expiresEarlier
+    ? Math.max(0, label.rate.exitCost - other.rate.exitCost)
+    : label.rate.exitCost + model.maxSavings[group];
 }
 
 function dominatesLabel(search, label, other) {

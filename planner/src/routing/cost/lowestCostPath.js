@@ -24,7 +24,8 @@ function recordPath(search, label) {
   const { departure, rideCount } = label;
   const arrival = label.arrival + search.space.targetSeconds[label.stop];
   if (arrival - departure > search.maxDuration) return;
-  const path = { lastRide: label, departure, arrival, rideCount, cost: Math.round(label.cost) };
+  const cost = Math.round(label.cost + label.rate.exitCost);
+  const path = { lastRide: label, departure, arrival, rideCount, cost };
   if (search.bestPath && comparePaths(path, search.bestPath) >= 0) return;
   search.bestPath = path;
   search.maxCost = Math.min(search.maxCost, path.cost + ROUNDING_MARGIN);
