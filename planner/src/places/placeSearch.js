@@ -6,6 +6,7 @@ import { searchIndex } from './searchIndex.js';
 import { listTransitPlaces, SAME_TOWN_METERS } from './transitPlaces.js';
 
 const DEFAULT_LIMIT = 10;
+const MIN_LITERAL_HIT_COUNT = 3;
 
 /** The timetable and the map both know most towns, at slightly different positions. */
 function isSamePlace(first, second) {
@@ -13,9 +14,13 @@ function isSamePlace(first, second) {
   return first.label === second.label && getDistanceMeters(first, second) < SAME_TOWN_METERS;
 }
 
+function compareHits(first, second) {
+  return Number(first.hasTypo) - Number(second.hasTypo) || second.score - first.score;
+}
+
 function rankHits(hits, limit) {
   const places = [];
-  for (const { place } of hits.toSorted((first, second) => second.score - first.score)) {
+  for (const { place } of hits.toSorted(compareHits)) {
     if (!places.some((other) => isSamePlace(place, other))) places.push(place);
   }
   return places.slice(0, limit);
@@ -56,7 +61,7 @@ export function createPlaceSearch(stops, mapIndex = buildPlaceIndex([])) {
 
     const variants = getQueryVariants(query);
     const hits = searchVariants(variants, false);
-    if (hits.length < limit && !hits.some((hit) => hit.isExact)) {
+    if (hits.length < MIN_LITERAL_HIT_COUNT && !hits.some((hit) => hit.isExact)) {
       hits.push(...searchVariants(variants.flatMap(getRespacedVariants), false));
       hits.push(...searchVariants(variants, true));
     }

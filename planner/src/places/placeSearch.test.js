@@ -11,6 +11,7 @@ const STOPS = [
   ['Utrecht Overvecht', 52.11, 5.126, 'train'],
   ['Utrecht Centraal', 52.089, 5.11, 'train'],
   ['Utrecht, CS Centrumzijde', 52.09, 5.111, 'bus'],
+  ['Utrecht, Mariaplaats', 52.089, 5.117, 'bus'],
   ['Den Haag HS', 52.07, 4.322, 'train'],
   ['Den Haag Centraal', 52.081, 4.324, 'train'],
   ['Rotterdam, Rotterdam The Hague Airport', 51.949, 4.434, 'bus'],
@@ -99,6 +100,13 @@ describe('searchPlaces', () => {
       },
     );
     fc.assert(property, { seed: 5 });
+  });
+
+  it('ranks a stop that matches as typed above a station that needs a typo', () => {
+    assert.deepEqual(
+      searchPlaces('maria').map((place) => place.label),
+      ['Utrecht, Mariaplaats', 'Mariënberg'],
+    );
   });
 
   it('lists one stop name in two towns twice, each with its town', () => {

@@ -66,7 +66,7 @@ function insertHit(hits, hit, limit) {
   hits.sort((first, second) => second.score - first.score).splice(limit);
 }
 
-/** Returns the best `{ place, score, isExact }` among the places that match all of `words`. */
+/** Returns the best `{ place, score, isExact, hasTypo }` of the places that match all `words`. */
 export function searchIndex(index, words, { position, limit, allowsTypo }) {
   const { starts, values } = index.namesByTerm;
   const matchesByWord = words.map((word) => findTermMatches(index.terms, word, allowsTypo));
@@ -86,6 +86,7 @@ export function searchIndex(index, words, { position, limit, allowsTypo }) {
   }
   return hits.map(({ placeIndex, ...hit }) => ({
     ...hit,
+    hasTypo: allowsTypo,
     place: getIndexedPlace(index, placeIndex),
   }));
 }
