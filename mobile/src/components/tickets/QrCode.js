@@ -3,7 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import QRCodeSvg from 'react-native-qrcode-svg';
 
-const MAX_SIZE = 320;
+const MAX_SIZE = 332;
 // Scanners need a margin of four modules, and the shortest signed payload is 45 modules wide.
 const QUIET_ZONE_RATIO = 4 / 45;
 

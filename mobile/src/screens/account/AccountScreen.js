@@ -1,5 +1,6 @@
 import { getLanguage } from '@perron/locales/languages';
 import { useTranslation } from 'react-i18next';
+import { useUnreadMessageCount } from '../../api/support';
 import SessionExpiredNotice from '../../components/account/SessionExpiredNotice';
 import ListGroup from '../../components/ListGroup';
 import ListRow from '../../components/ListRow';
@@ -14,6 +15,7 @@ export default function AccountScreen({ navigation }) {
   const { t } = useTranslation();
   const { tag } = useLanguage();
   const user = useUser();
+  const unreadCount = useUnreadMessageCount();
 
   return (
     <Screen header={<ScreenHeader title={t('tabs.Account')} />}>
@@ -38,6 +40,14 @@ export default function AccountScreen({ navigation }) {
           tone="success"
           onPress={() => navigation.navigate('Orders')}
         />
+        {user && (
+          <ListRow
+            icon="swap-horizontal"
+            title={t('swipe.history')}
+            tone="success"
+            onPress={() => navigation.navigate('SwipeHistory')}
+          />
+        )}
       </ListGroup>
       <ListGroup>
         <ListRow
@@ -50,6 +60,7 @@ export default function AccountScreen({ navigation }) {
         <ListRow
           icon="help-circle-outline"
           title={t('help.title')}
+          subtitle={unreadCount > 0 && t('help.unread', { number: unreadCount })}
           tone="success"
           onPress={() => navigation.navigate('Help')}
         />

@@ -22,7 +22,7 @@ export default function SavedMethodRow({ method, isDefault }) {
         tone="success"
         icon={PAYMENT_METHOD_ICONS[method.paymentMethod]}
         title={name}
-        subtitle={[method.brand, isDefault && t('savedMethods.default')]
+        subtitle={[method.brand?.toUpperCase(), isDefault && t('savedMethods.default')]
           .filter(Boolean)
           .join(' · ')}
         action={

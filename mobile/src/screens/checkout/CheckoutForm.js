@@ -1,5 +1,6 @@
 import { getSaleError } from '@perron/rules/orders';
 import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
 import { useLiveJourney } from '../../api/journeys';
 import { usePlaceOrder } from '../../api/orders';
 import DutchTimeNote from '../../components/DutchTimeNote';
@@ -9,7 +10,6 @@ import SectionHeader from '../../components/SectionHeader';
 import { useNow } from '../../hooks/useNow';
 import { usePaymentPage } from '../../hooks/usePaymentPage';
 import { updateBasket, useBasketStore } from '../../stores/basketStore';
-import { startPaymentPoll } from '../../stores/paymentPollStore';
 import JourneySummaryCard from './JourneySummaryCard';
 import NextJourneyOffer from './NextJourneyOffer';
 import PayFooter from './PayFooter';
@@ -43,7 +43,6 @@ export default function CheckoutForm({ header, data, onOpen }) {
 
   function showPayment(order) {
     onOpen('PaymentConfirmation', { orderId: order.id });
-    startPaymentPoll();
     if (order.redirectUrl) openPaymentPage(order.redirectUrl);
   }
 
@@ -55,6 +54,7 @@ export default function CheckoutForm({ header, data, onOpen }) {
   return (
     <Screen
       header={header}
+      contentStyle={styles.content}
       footer={
         journeyErrorCode ? (
           <NextJourneyOffer
@@ -102,3 +102,7 @@ export default function CheckoutForm({ header, data, onOpen }) {
     </Screen>
   );
 }
+
+const styles = StyleSheet.create({
+  content: { gap: 8 },
+});

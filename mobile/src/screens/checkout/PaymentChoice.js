@@ -9,7 +9,7 @@ import Touchable from '../../components/Touchable';
 import Typography from '../../components/Typography';
 import { useFormatters } from '../../i18n/useFormatters';
 import { createThemedStyles } from '../../theme/createThemedStyles';
-import { RADIUS } from '../../theme/metrics';
+import { RADIUS, TOUCH_TARGET } from '../../theme/metrics';
 
 export default function PaymentChoice({ choice, isSelected, onPress }) {
   const { t } = useTranslation();
@@ -47,7 +47,7 @@ const useStyles = createThemedStyles((colors) => ({
     flexGrow: 1,
     minWidth: '27%',
     maxWidth: '100%',
-    minHeight: 48,
+    minHeight: TOUCH_TARGET,
     flexDirection: 'row',
     alignItems: 'center',
     justifyContent: 'center',

@@ -4,17 +4,26 @@ import ButtonRow from '../../components/ButtonRow';
 import Icon from '../../components/Icon';
 import Receipt from '../../components/orders/Receipt';
 import Screen from '../../components/Screen';
+import { useStartGuidance } from '../../guidance/useStartGuidance';
 import DepartureCard from './DepartureCard';
 import PaymentHeadline from './PaymentHeadline';
 
 /** `journey` is the planned journey of `order`, or null if the basket no longer holds it. */
 export default function PaymentComplete({ header, order, journey, onOpen }) {
   const { t } = useTranslation();
+  const { startGuidance, isStarting } = useStartGuidance();
   return (
     <Screen
       header={header}
       footer={
         <ButtonRow>
+          <Button
+            variant="secondary"
+            icon="navigate"
+            label={t('journey.startGuidance')}
+            loading={isStarting}
+            onPress={() => startGuidance({ journeyId: order.journeyId })}
+          />
           <Button
             icon="qr-code"
             label={t('payment.showTickets')}

@@ -9,6 +9,7 @@ import ScreenHeader from '../../components/ScreenHeader';
 import { openTab } from '../../navigation/openTab';
 import { useBasketStore } from '../../stores/basketStore';
 import { getNow } from '../../stores/clockStore';
+import { startPaymentPoll } from '../../stores/paymentPollStore';
 import PaymentComplete from './PaymentComplete';
 import PaymentFailed from './PaymentFailed';
 import PaymentPending from './PaymentPending';
@@ -22,6 +23,10 @@ export default function PaymentConfirmationScreen({ navigation, route }) {
   const journey = basketJourney?.id === order?.journeyId ? basketJourney : null;
   const isPaid = order?.status === 'paid';
   const header = <ScreenHeader title={t('payment.title')} onClose={navigation.goBack} />;
+
+  useEffect(() => {
+    startPaymentPoll();
+  }, [orderId]);
 
   // After a payment, going back must not lead to the Pay button again.
   useEffect(() => {

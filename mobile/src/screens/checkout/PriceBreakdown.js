@@ -38,5 +38,5 @@ export default function PriceBreakdown({ price, adultFareCents, classMultipliers
 }
 
 const styles = StyleSheet.create({
-  card: { gap: 6 },
+  card: { gap: 4, paddingVertical: 10 },
 });

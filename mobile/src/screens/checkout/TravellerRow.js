@@ -67,7 +67,7 @@ const styles = StyleSheet.create({
     alignItems: 'center',
     gap: 10,
     paddingStart: 14,
-    paddingVertical: 8,
+    paddingVertical: 6,
   },
   details: { flex: 1, rowGap: 0 },
   texts: { flexGrow: 1, flexShrink: 1 },

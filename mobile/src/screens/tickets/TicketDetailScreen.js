@@ -44,7 +44,7 @@ export default function TicketDetailScreen({ navigation, route }) {
           message={t('tickets.emptyMessage')}
         />
       )}
-      {hasQrCode && (
+      {status === 'active' && (
         <Row wrap style={styles.tags}>
           <Tag tone="success" icon="cloud-done-outline" label={t('tickets.availableOffline')} />
           <Tag icon="sunny-outline" label={t('tickets.fullBrightness')} />
