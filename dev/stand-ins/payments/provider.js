@@ -3,7 +3,12 @@ import { CURRENCY } from '@perron/server/services/payments/providerCalls';
 import { createSavedMethod, readSavedSource } from './vault.js';
 
 export const PAGE_PATH = '/test-payments';
-const SIGNATURE_HEADER = 'stand-in-signature';
+const WEBHOOK_SECRET = randomBytes(32);
+
+/** Returns the headers that make `rawBody` an authentic webhook of the stand-in. */
+export function signWebhook(rawBody) {
+  return { signature: createHmac('sha256', WEBHOOK_SECRET).update(rawBody).digest('hex') };
+}
 
 /**
  * An in-memory payment provider. A session is a payment or a method setup. `provider` is the part
@@ -11,11 +16,6 @@ const SIGNATURE_HEADER = 'stand-in-signature';
  */
 export function createPaymentStandIn({ url, publicUrl }) {
   const sessions = new Map();
-  const webhookSecret = randomBytes(32);
-
-  function signWebhook(body) {
-    return createHmac('sha256', webhookSecret).update(body).digest('hex');
-  }
 
   function openSession(requestId, details) {
     const id = `test-${requestId}`;
@@ -54,7 +54,7 @@ export function createPaymentStandIn({ url, publicUrl }) {
 
   async function sendWebhook(session) {
     const body = JSON.stringify({ orderId: session.orderId, paymentId: session.id });
-    const headers = { 'Content-Type': 'application/json', [SIGNATURE_HEADER]: signWebhook(body) };
+    const headers = { 'Content-Type': 'application/json', ...signWebhook(body) };
     await fetch(`${url}/api/payments/webhook`, { method: 'POST', headers, body });
   }
 
@@ -86,7 +86,7 @@ export function createPaymentStandIn({ url, publicUrl }) {
     // A token is all that exists of a saved method, so nothing is left to delete.
     deleteSavedMethod: async () => {},
     async verifyWebhook({ headers, rawBody }) {
-      if (headers[SIGNATURE_HEADER] !== signWebhook(rawBody)) return { isVerified: false };
+      if (headers.signature !== signWebhook(rawBody).signature) return { isVerified: false };
       return { isVerified: true, ...JSON.parse(rawBody) };
     },
   };

@@ -1,5 +1,5 @@
 import { addHours } from 'date-fns/addHours';
-import { getSavedMethod } from '../paymentMethods/savedMethods.js';
+import { findSavedMethod } from '../paymentMethods/savedMethods.js';
 import { getDeclineDelaySeconds } from '../payments/declineThrottle.js';
 import { getPageLinks, hasTimedOut } from '../payments/pageLinks.js';
 import { callProvider } from '../payments/providerCalls.js';
@@ -23,7 +23,11 @@ async function startPayment(context, order) {
   const { database } = context;
   const user = await getPayer(database, order);
   const savedMethod =
-    order.savedMethodId && (await getSavedMethod(database, user.id, order.savedMethodId));
+    order.savedMethodId && (await findSavedMethod(database, user.id, order.savedMethodId));
+  // A method can be removed at the instant that an auto-closed swipe trip selects it.
+  if (order.savedMethodId && !savedMethod)
+    return { status: 'declined', declineReason: 'payment_declined' };
+
   return callProvider(context, (provider) =>
     provider.createPayment({
       orderId: order.id,

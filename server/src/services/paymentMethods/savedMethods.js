@@ -12,9 +12,13 @@ export function listSavedMethods({ database }, userId) {
     .orderBy(desc(paymentMethods.number));
 }
 
-export async function getSavedMethod(database, userId, methodId) {
+export async function findSavedMethod(database, userId, methodId) {
   const savedMethods = await listSavedMethods({ database }, userId);
-  const savedMethod = savedMethods.find(({ id }) => id === methodId);
+  return savedMethods.find(({ id }) => id === methodId) ?? null;
+}
+
+export async function getSavedMethod(database, userId, methodId) {
+  const savedMethod = await findSavedMethod(database, userId, methodId);
   if (!savedMethod) throw new ApiError('not_found');
   return savedMethod;
 }

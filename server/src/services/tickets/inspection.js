@@ -1,12 +1,11 @@
 import { subHours } from 'date-fns/subHours';
 import { and, eq, gt, isNotNull } from 'drizzle-orm';
+import { MAX_TRIP_HOURS } from '@perron/rules/swipe';
 import { getTicketStatus } from '@perron/rules/tickets';
 import { swipeTrips } from '../../models/swipeTrips.js';
 import { tickets } from '../../models/tickets.js';
 import { verifyQrPayload } from './qrPayloads.js';
 import { signText } from './signingKeys.js';
-
-const SWIPE_PAYLOAD_LIFETIME_HOURS = 4;
 
 const VERDICTS = {
   upcoming: 'not_yet_valid',
@@ -50,10 +49,7 @@ export async function getRevocationList(context) {
     .select({ id: swipeTrips.id })
     .from(swipeTrips)
     .where(
-      and(
-        isNotNull(swipeTrips.endedAt),
-        gt(swipeTrips.startedAt, subHours(now, SWIPE_PAYLOAD_LIFETIME_HOURS)),
-      ),
+      and(isNotNull(swipeTrips.endedAt), gt(swipeTrips.startedAt, subHours(now, MAX_TRIP_HOURS))),
     );
 
   const list = JSON.stringify({
