@@ -2,6 +2,7 @@ import { readFile } from 'node:fs/promises';
 import { feature } from 'topojson-client';
 import { encodeShape } from '@perron/rules/geometry';
 import { listSampleStreets } from '../sample/map/sampleStreets.js';
+import { MAIN_STREETS } from './mainStreets.js';
 import { GREEN_AREAS, LAKES, RIVERS, WATER_LABELS } from './outlines.js';
 
 const COUNTRY_NAMES = [
@@ -70,7 +71,10 @@ export async function loadBaseMap() {
       widthMeters,
       shape: encodeShape(smoothLine(smoothLine(parsePath(path)))),
     })),
-    streets: listSampleStreets().map((street) => encodeShape(street.points)),
+    streets: [
+      ...listSampleStreets().map((street) => street.points),
+      ...Object.values(MAIN_STREETS).map(parsePath),
+    ].map(encodeShape),
     waterLabels: WATER_LABELS,
   };
 }

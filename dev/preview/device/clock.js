@@ -3,6 +3,7 @@ import { subscribeToKeys, usePreviewStore } from '../previewStore';
 
 const SYNC_INTERVAL_MS = 3000;
 const JUMP_THRESHOLD_MS = 2000;
+const DATE_HEADER_RESOLUTION_MS = 1000;
 
 export const clock = {
   now: () => Date.now() + usePreviewStore.getState().clockOffsetMs,
@@ -19,7 +20,8 @@ export function adoptServerTime(serverTime, requestedAt) {
   // The answer to a request from before the last jump can still carry the old time.
   if (requestedAt < lastJumpAt) return;
   const latencyMs = Date.now() - requestedAt;
-  const clockOffsetMs = Date.parse(serverTime) - Date.now();
+  // Rounded up, so that after a jump to 09:30 the phone never shows 09:29.
+  const clockOffsetMs = Date.parse(serverTime) + DATE_HEADER_RESOLUTION_MS - Date.now();
   const differenceMs = Math.abs(clockOffsetMs - usePreviewStore.getState().clockOffsetMs);
   if (differenceMs > JUMP_THRESHOLD_MS + latencyMs) {
     usePreviewStore.setState({ clockOffsetMs });

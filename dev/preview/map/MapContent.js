@@ -1,3 +1,4 @@
+import { selectVisibleMarkers } from '@perron/mobile/src/device/map/markerVisibility';
 import { getBounds, getFitInsets } from '@perron/mobile/src/device/map/viewport';
 import { useEffect, useRef, useState } from 'react';
 
@@ -35,6 +36,9 @@ export default function MapContent({
   const [zoom, setZoom] = useState(() => map.getZoom());
   const { south, north, west, east } = getBounds(fitPoints);
   const { top, bottom, left, right } = getFitInsets(fitPoints.length, padding);
+  const visibleMarkers = selectVisibleMarkers(markers, ({ lat, lon }) =>
+    map.project([lat, lon], zoom),
+  );
 
   useEffect(() => subscribeToMap(map, 'zoomend', () => setZoom(map.getZoom())), [map]);
 
@@ -69,7 +73,13 @@ export default function MapContent({
 
   useEffect(() => {
     const redrawLabels = () =>
-      drawLabels(labelCanvasRef.current, map, { mapData, lines, markers, palette });
+      drawLabels(labelCanvasRef.current, map, {
+        mapData,
+        lines,
+        markers: visibleMarkers,
+        palette,
+        padding,
+      });
     redrawLabels();
     return subscribeToMap(map, 'move', redrawLabels);
   });
@@ -77,7 +87,7 @@ export default function MapContent({
   return (
     <>
       <canvas ref={labelCanvasRef} className="map-labels" aria-hidden />
-      {markers.map((marker, index) => (
+      {visibleMarkers.map((marker, index) => (
         <MapMarker key={marker.id} map={map} marker={marker} index={index} />
       ))}
     </>

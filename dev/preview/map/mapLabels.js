@@ -1,4 +1,8 @@
-import { layOutLabels, sortByLabelPriority } from '@perron/mobile/src/device/map/labelLayout';
+import {
+  layOutLabels,
+  overlaps,
+  sortByLabelPriority,
+} from '@perron/mobile/src/device/map/labelLayout';
 
 const LINE_HEIGHT = 16;
 const EDGE_MARGIN = 4;
@@ -89,7 +93,7 @@ function drawLabel(context, { text, font, color, box, anchorBox, hasDot, isCente
 }
 
 /** Redraws `canvas` with as many labels as fit in the view of `map` without a collision. */
-export function drawLabels(canvas, map, { mapData, lines, markers, palette }) {
+export function drawLabels(canvas, map, { mapData, lines, markers, palette, padding = {} }) {
   const { x: width, y: height } = map.getSize();
   Object.assign(canvas, { width: width * devicePixelRatio, height: height * devicePixelRatio });
   const context = canvas.getContext('2d');
@@ -104,14 +108,21 @@ export function drawLabels(canvas, map, { mapData, lines, markers, palette }) {
     height: LINE_HEIGHT,
     anchorBox: markerBoxes.get(String(id)),
   }));
+  const obstacleBoxes = [...markerBoxes.values(), ...getRouteBoxes(map, lines)];
+  const isUncovered = ({ anchorBox }) => !obstacleBoxes.some((box) => overlaps(anchorBox, box));
   const backgroundLabels = mapData ? getBackgroundLabels(map, mapData, markers, palette) : [];
-  const measuredLabels = [...markerLabels, ...backgroundLabels].map((label) => {
+  const measuredLabels = [...markerLabels, ...backgroundLabels.filter(isUncovered)].map((label) => {
     context.font = label.font;
     return { ...label, width: context.measureText(label.text).width };
   });
 
-  const obstacleBoxes = [...markerBoxes.values(), ...getRouteBoxes(map, lines)];
-  const viewBox = { x: EDGE_MARGIN, y: 0, width: width - 2 * EDGE_MARGIN, height };
+  const { top = 0, bottom = 0 } = padding;
+  const viewBox = {
+    x: EDGE_MARGIN,
+    y: top,
+    width: width - 2 * EDGE_MARGIN,
+    height: height - top - bottom,
+  };
   layOutLabels(measuredLabels, obstacleBoxes, viewBox).forEach((label) =>
     drawLabel(context, label, palette),
   );

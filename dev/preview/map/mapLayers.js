@@ -5,7 +5,7 @@ export const ROUTE_PANE = 'route';
 // At 52° north.
 const METERS_PER_PIXEL_AT_ZOOM_0 = 96_400;
 const MIN_ROAD_ZOOM = 9.5;
-const MIN_STREET_ZOOM = 12;
+const MIN_STREET_ZOOM = 11;
 const TOWN_RADIUS_METERS = { major: 2600, minor: 1000 };
 
 function createAreas(rings, fillColor, options) {
@@ -53,10 +53,10 @@ export function createBaseLayers(mapData, palette, zoom) {
     ...mapData.rivers.map(({ points, widthMeters }) =>
       createLines(points, palette.mapWater, getWeight(widthMeters, Math.min(2, widthMeters / 80))),
     ),
-    createLines(streets, palette.mapStreet, getWeight(11, 1)),
+    createLines(streets, palette.mapStreet, getWeight(15, 1.5)),
     createLines(roads, palette.mapStreet, getWeight(18, 2)),
     createLines(metroAndFerryLines, palette.mapNetwork, 1.2, { dashArray: '4 4' }),
-    createLines(mapData.railways, palette.mapNetwork, getWeight(8, 1.3)),
+    createLines(mapData.railways, palette.mapNetwork, 1.3),
   ]);
 }
 

@@ -6,6 +6,10 @@ function findNearestIndex(points, target) {
   return distances.indexOf(Math.min(...distances));
 }
 
+function getDetourMeters(from, via, to) {
+  return getDistanceMeters(from, via) + getDistanceMeters(via, to) - getDistanceMeters(from, to);
+}
+
 function getHopPath(shape, fromStop, toStop) {
   const points = decodeShape(shape);
   const pointsBetween = points.slice(
@@ -39,4 +43,19 @@ export function getVehiclePosition({ leg, rides, lastPassedIndex, nextStop }, no
   const hopDurationMs = Math.max(1, Date.parse(nextStop.arriveAt) - Date.parse(lastStop.departAt));
   const fraction = Math.min(1, Math.max(0, (now - Date.parse(lastStop.departAt)) / hopDurationMs));
   return interpolateAlongPath(getHopPath(leg.shape, lastStop, nextStop), fraction);
+}
+
+/** Returns the route from the start of `journey` to `vehiclePosition` on `currentLeg`. */
+export function getTravelledPath(journey, currentLeg, vehiclePosition) {
+  const earlierLegs = journey.legs.slice(0, journey.legs.indexOf(currentLeg));
+  const points = decodeShape(currentLeg.shape);
+  const detours = points
+    .slice(1)
+    .map((end, index) => getDetourMeters(points[index], vehiclePosition, end));
+  const segmentIndex = detours.indexOf(Math.min(...detours));
+  return [
+    ...earlierLegs.flatMap((leg) => decodeShape(leg.shape)),
+    ...points.slice(0, segmentIndex + 1),
+    vehiclePosition,
+  ];
 }

@@ -3,8 +3,10 @@ import { getRides, isRide } from '@perron/rules/journeys';
 import PlacePin from './PlacePin';
 import StopDot from './StopDot';
 
+const TOWN_PREFIX_PATTERN = /^[^,]+, /;
+
 function createLine(leg, legIndex, colors) {
-  const points = leg.shape ? decodeShape(leg.shape) : [leg.fromStop, leg.toStop];
+  const points = decodeShape(leg.shape);
   return { id: `leg-${legIndex}`, points, color: colors[leg.mode], dashed: !isRide(leg) };
 }
 
@@ -30,7 +32,11 @@ function createRideEndMarkers(ride, rideIndex) {
 
 function createIntermediateMarkers(ride, rideIndex) {
   return ride.stops.map((stop, stopIndex) =>
-    createMarker(`stop-${rideIndex}-${stopIndex}`, stop, <StopDot color={ride.mode} />),
+    createMarker(
+      `stop-${rideIndex}-${stopIndex}`,
+      { ...stop, label: stop.label.replace(TOWN_PREFIX_PATTERN, '') },
+      <StopDot color={ride.mode} />,
+    ),
   );
 }
 

@@ -2,6 +2,7 @@ import { useEffect, useRef, useState } from 'react';
 import { Platform, StyleSheet, View } from 'react-native';
 import MapView, { Polyline } from 'react-native-maps';
 import { useTheme } from '../../theme/useTheme';
+import { selectVisibleMarkers } from './markerVisibility';
 import NativeMarker from './NativeMarker';
 import { getBounds, getFitInsets } from './viewport';
 
@@ -23,8 +24,26 @@ export default function NativeMap({
   const { south, north, west, east } = getBounds(fitPoints);
   const { top, bottom, left, right } = getFitInsets(fitPoints.length, padding);
 
+  const [size, setSize] = useState({ width: 0, height: 0 });
+  const initialRegion = {
+    latitude: (south + north) / 2,
+    longitude: (west + east) / 2,
+    latitudeDelta: north - south,
+    longitudeDelta: east - west,
+  };
+  const [region, setRegion] = useState(initialRegion);
+  const visibleMarkers = selectVisibleMarkers(markers, ({ lat, lon }) => ({
+    x: ((lon - region.longitude) / region.longitudeDelta) * size.width,
+    y: ((region.latitude - lat) / region.latitudeDelta) * size.height,
+  }));
+
+  function handleRegionChange(newRegion) {
+    setRegion(newRegion);
+    onCenterChange?.({ lat: newRegion.latitude, lon: newRegion.longitude });
+  }
+
   useEffect(() => {
-    if (!isReady) return;
+    if (!isReady || size.height === 0) return;
     const corners = [
       { latitude: south, longitude: west },
       { latitude: north, longitude: east },
@@ -33,29 +52,22 @@ export default function NativeMap({
       edgePadding: { top, bottom, left, right },
       animated: false,
     });
-  }, [isReady, south, north, west, east, top, bottom, left, right]);
+  }, [isReady, size.height, south, north, west, east, top, bottom, left, right]);
 
   return (
-    <View style={style}>
+    <View style={style} onLayout={({ nativeEvent }) => setSize(nativeEvent.layout)}>
       <MapView
         ref={mapRef}
         aria-label={label}
         style={StyleSheet.absoluteFill}
-        initialRegion={{
-          latitude: (south + north) / 2,
-          longitude: (west + east) / 2,
-          latitudeDelta: north - south,
-          longitudeDelta: east - west,
-        }}
+        initialRegion={initialRegion}
         userInterfaceStyle={isDark ? 'dark' : 'light'}
         rotateEnabled={false}
         pitchEnabled={false}
         toolbarEnabled={false}
         moveOnMarkerPress={false}
         onMapReady={() => setIsReady(true)}
-        onRegionChangeComplete={(region) =>
-          onCenterChange?.({ lat: region.latitude, lon: region.longitude })
-        }
+        onRegionChangeComplete={handleRegionChange}
       >
         {lines.map(({ id, points, color, dashed }) => (
           <Polyline
@@ -67,7 +79,7 @@ export default function NativeMap({
             lineDashPattern={dashed ? DOT_PATTERN : undefined}
           />
         ))}
-        {markers.map((marker, index) => (
+        {visibleMarkers.map((marker, index) => (
           <NativeMarker key={marker.id} marker={marker} zIndex={index} />
         ))}
       </MapView>

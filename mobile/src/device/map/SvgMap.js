@@ -3,6 +3,7 @@ import { StyleSheet, View } from 'react-native';
 import { Gesture, GestureDetector } from 'react-native-gesture-handler';
 import Svg, { Polyline } from 'react-native-svg';
 import { useTheme } from '../../theme/useTheme';
+import { selectVisibleMarkers } from './markerVisibility';
 import SvgMapLabels from './SvgMapLabels';
 import SvgMapMarker from './SvgMapMarker';
 import { createProjection, getBounds, getFitInsets } from './viewport';
@@ -45,7 +46,7 @@ export default function SvgMap({
       setOffset(({ x, y }) => ({ x: x + changeX, y: y + changeY })),
     )
     .onEnd(reportCenter);
-  const projectedMarkers = markers.map(projectPoint);
+  const projectedMarkers = selectVisibleMarkers(markers, projectPoint).map(projectPoint);
 
   return (
     <GestureDetector gesture={panGesture}>

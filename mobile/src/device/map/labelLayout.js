@@ -1,6 +1,6 @@
 const LABEL_GAP = 4;
 
-function overlaps(first, second) {
+export function overlaps(first, second) {
   return (
     first.x < second.x + second.width &&
     second.x < first.x + first.width &&
@@ -19,15 +19,19 @@ function contains(outer, inner) {
 }
 
 /** Returns the boxes right of, left of, below and above `anchorBox`, in order of preference. */
-function getCandidateBoxes({ anchorBox, width, height, isCentered }) {
+function getCandidateBoxes({ anchorBox, width, height, isCentered }, viewBox) {
   const centeredX = anchorBox.x + (anchorBox.width - width) / 2;
   const centeredY = anchorBox.y + (anchorBox.height - height) / 2;
   if (isCentered) return [{ x: centeredX, y: centeredY, width, height }];
+  const clampedX = Math.max(
+    viewBox.x,
+    Math.min(centeredX, Math.floor(viewBox.x + viewBox.width - width)),
+  );
   return [
     { x: anchorBox.x + anchorBox.width + LABEL_GAP, y: centeredY, width, height },
     { x: anchorBox.x - LABEL_GAP - width, y: centeredY, width, height },
-    { x: centeredX, y: anchorBox.y + anchorBox.height + LABEL_GAP, width, height },
-    { x: centeredX, y: anchorBox.y - LABEL_GAP - height, width, height },
+    { x: clampedX, y: anchorBox.y + anchorBox.height + LABEL_GAP, width, height },
+    { x: clampedX, y: anchorBox.y - LABEL_GAP - height, width, height },
   ];
 }
 
@@ -40,8 +44,9 @@ export function layOutLabels(labels, obstacleBoxes, viewBox) {
   const occupiedBoxes = [...obstacleBoxes];
   const positionedLabels = [];
   for (const label of labels) {
-    if (positionedLabels.some(({ text }) => text === label.text)) continue;
-    const box = getCandidateBoxes(label).find(
+    const isRepeated = positionedLabels.some(({ text }) => text === label.text);
+    if (isRepeated || !overlaps(label.anchorBox, viewBox)) continue;
+    const box = getCandidateBoxes(label, viewBox).find(
       (candidate) =>
         contains(viewBox, candidate) &&
         !occupiedBoxes.some((occupied) => overlaps(candidate, occupied)),

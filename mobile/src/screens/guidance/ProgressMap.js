@@ -1,34 +1,45 @@
-import { getVehiclePosition } from '@perron/rules/guidance/vehiclePosition';
+import { getTravelledPath, getVehiclePosition } from '@perron/rules/guidance/vehiclePosition';
 import { StyleSheet } from 'react-native';
 import Card from '../../components/Card';
 import JourneyMap from '../../components/map/JourneyMap';
 import ModePin from '../../components/map/ModePin';
 import PositionDot from '../../components/map/PositionDot';
 import { usePosition } from '../../hooks/usePosition';
+import { useTheme } from '../../theme/useTheme';
 
-function getProgressMarkers({ progress, now }, phonePosition) {
-  if (progress.phase === 'riding') {
-    const element = <ModePin round mode={progress.leg.mode} />;
-    return [{ id: 'vehicle', ...getVehiclePosition(progress, now), element, anchor: 'center' }];
-  }
-  if (!phonePosition) return [];
-  return [{ id: 'traveller', ...phonePosition, element: <PositionDot />, anchor: 'center' }];
+function getVehicleFeatures({ journey, progress, now }, colors) {
+  const position = getVehiclePosition(progress, now);
+  const element = <ModePin round mode={progress.leg.mode} />;
+  const points = getTravelledPath(journey, progress.leg, position);
+  return {
+    extraMarkers: [{ id: 'vehicle', ...position, element, anchor: 'center' }],
+    extraLines: [{ id: 'travelled', points, color: colors.outline }],
+  };
+}
+
+function getPedestrianFeatures(position) {
+  const marker = { id: 'traveller', ...position, element: <PositionDot />, anchor: 'center' };
+  return { extraMarkers: position ? [marker] : [] };
 }
 
 /** The journey with the vehicle on it, or with the traveller's own position while not on board. */
 export default function ProgressMap({ trip }) {
+  const { colors } = useTheme();
   const phonePosition = usePosition();
+  const { journey, progress } = trip;
+  const features =
+    progress.phase === 'riding'
+      ? getVehicleFeatures(trip, colors)
+      : getPedestrianFeatures(phonePosition);
+  // An origin that is no stop can be labelled "Current location", which is untrue on the way.
+  const from = journey.from.stopId ? journey.from : { ...journey.from, label: null };
   return (
     <Card flush>
-      <JourneyMap
-        journey={trip.journey}
-        extraMarkers={getProgressMarkers(trip, phonePosition)}
-        style={styles.map}
-      />
+      <JourneyMap journey={{ ...journey, from }} style={styles.map} {...features} />
     </Card>
   );
 }
 
 const styles = StyleSheet.create({
-  map: { height: 260 },
+  map: { height: 280 },
 });

@@ -11,7 +11,7 @@ import { describeWalk } from '../../guidance/describeAlert';
 import Countdown from './Countdown';
 import StopTimeline from './StopTimeline';
 
-export default function RideCard({ progress }) {
+export default function RideCard({ trip: { progress, now } }) {
   const { t } = useTranslation();
   const { phase, leg, rides, lastPassedIndex } = progress;
   const [ride] = rides;
@@ -35,7 +35,7 @@ export default function RideCard({ progress }) {
         <LegNotices key={legIndex} leg={rideLeg} />
       ))}
       <Divider />
-      <StopTimeline ride={ride} lastPassedIndex={lastPassedIndex} />
+      <StopTimeline ride={ride} lastPassedIndex={lastPassedIndex} now={now} />
     </Card>
   );
 }

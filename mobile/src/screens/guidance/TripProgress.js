@@ -22,7 +22,7 @@ export default function TripProgress({ trip }) {
   }
   return (
     <>
-      {progress.rides[0].canBoard && <RideCard progress={progress} />}
+      {progress.rides[0].canBoard && <RideCard trip={trip} />}
       {!progress.disruption && <NextSteps trip={trip} />}
     </>
   );
