@@ -2,6 +2,7 @@ import { useTranslation } from 'react-i18next';
 import Icon from '../components/Icon';
 import Touchable from '../components/Touchable';
 import Typography from '../components/Typography';
+import UnreadBadge from '../components/UnreadBadge';
 import { createThemedStyles } from '../theme/createThemedStyles';
 import { RADIUS } from '../theme/metrics';
 
@@ -34,6 +35,7 @@ export default function TabButton({ tabName, selected, onPress }) {
       >
         {t(`tabs.${tabName}`)}
       </Typography>
+      {tabName === 'Account' && <UnreadBadge style={styles.badge} />}
     </Touchable>
   );
 }
@@ -47,5 +49,6 @@ const useStyles = createThemedStyles((colors) => ({
     gap: 1,
     borderRadius: RADIUS.card,
   },
+  badge: { position: 'absolute', top: 2, start: '55%' },
   selected: { backgroundColor: colors.primaryTint },
 }));

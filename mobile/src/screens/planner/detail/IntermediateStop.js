@@ -20,7 +20,7 @@ export default function IntermediateStop({ stop, mode }) {
   );
   return (
     <TimelineRow time={time} rail={<RailSegment mode={mode} />}>
-      <Row wrap style={styles.stop}>
+      <Row wrap testID="intermediate-stop" style={styles.stop}>
         <Typography variant="detail" color="muted">
           {stop.label}
         </Typography>

@@ -28,7 +28,7 @@ export default function SearchForm({ from, to, onEditPlace, onSearch }) {
       <TimeField />
       <PreferenceSwitch />
       <WheelchairSwitch />
-      <Button icon="search" label={t('planner.search')} onPress={onSearch} />
+      <Button testID="search-button" icon="search" label={t('planner.search')} onPress={onSearch} />
     </Card>
   );
 }
