@@ -61,7 +61,7 @@ export const INTERCITY_LINES = [
   },
   {
     ...INTERCITY,
-    startMinutes: [12, 13],
+    startMinutes: [12, 27],
     calls: 'asd:13a 6 ass:11/12 ~asdl 11 shl:5/3 ~hfd 16 ledn:9/4 12 gv:4/6 7 dt ~sdm 12 rtd:8',
   },
   {

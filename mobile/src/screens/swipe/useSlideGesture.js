@@ -3,7 +3,7 @@ import { Gesture } from 'react-native-gesture-handler';
 import { clamp, useSharedValue, withSpring } from 'react-native-reanimated';
 import { scheduleOnRN } from 'react-native-worklets';
 
-const COMPLETION_PROGRESS = 0.85;
+const COMPLETION_PROGRESS = 0.8;
 const ACTIVATION_DISTANCE = 6;
 const SPRING = { duration: 300, dampingRatio: 1 };
 
@@ -13,6 +13,7 @@ const SPRING = { duration: 300, dampingRatio: 1 };
  */
 export function useSlideGesture({ travelDistance, isEnabled, isBusy, onComplete, onTap }) {
   const progress = useSharedValue(0);
+  const touchStartX = useSharedValue(0);
 
   useEffect(() => {
     progress.set(withSpring(isBusy ? 1 : 0, SPRING));
@@ -21,11 +22,16 @@ export function useSlideGesture({ travelDistance, isEnabled, isBusy, onComplete,
   const pan = Gesture.Pan()
     .enabled(isEnabled)
     .activeOffsetX([-ACTIVATION_DISTANCE, ACTIVATION_DISTANCE])
-    .onUpdate(({ translationX }) => {
-      progress.set(clamp(translationX / travelDistance, 0, 1));
+    // translationX omits the movement before activation, which is large in a fast flick.
+    .onBegin(({ absoluteX }) => {
+      touchStartX.set(absoluteX);
     })
-    .onEnd((_event, wasReleased) => {
-      const isComplete = wasReleased && progress.get() >= COMPLETION_PROGRESS;
+    .onUpdate(({ absoluteX }) => {
+      progress.set(clamp((absoluteX - touchStartX.get()) / travelDistance, 0, 1));
+    })
+    .onEnd(({ absoluteX }, wasReleased) => {
+      const finalProgress = (absoluteX - touchStartX.get()) / travelDistance;
+      const isComplete = wasReleased && finalProgress >= COMPLETION_PROGRESS;
       progress.set(withSpring(0, SPRING));
       if (isComplete) scheduleOnRN(onComplete);
     });

@@ -1,6 +1,7 @@
 import { z } from 'zod';
 import { swipeAreas } from '../../models/swipeAreas.js';
 import { OperatorError } from '../../OperatorError.js';
+import { findLatestTable } from '../planning/tableVersions.js';
 
 const COORDINATE_MESSAGE =
   'expected WGS84 [longitude, latitude] in the Netherlands; convert other systems to EPSG:4326';
@@ -53,9 +54,20 @@ export function parseAreaGeometry(geoJson, name) {
   return result.data;
 }
 
+async function assertKnownOperator(database, operatorId) {
+  const fareTable = await findLatestTable({ database }, 'fares');
+  const operatorIds = fareTable?.content.operators.map((operator) => operator.id) ?? [];
+  if (!operatorIds.includes(operatorId)) {
+    throw new OperatorError(
+      `Operator "${operatorId}" is not in the imported fare table, which has [${operatorIds.join(', ')}].`,
+    );
+  }
+}
+
 /** Replaces the swipe area and returns its geometry. Servers use it from their next request. */
 export async function importSwipeArea({ database, clock }, geoJson, { name, operatorId }) {
   const geometry = parseAreaGeometry(geoJson, name);
+  await assertKnownOperator(database, operatorId);
   await database.transaction(async (transaction) => {
     await transaction.delete(swipeAreas);
     await transaction
