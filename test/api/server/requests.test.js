@@ -133,3 +133,8 @@ test('markup in a mail stays text', async () => {
 test('the dev routes refuse a host name that is not loopback', async () => {
   await server.api.get('/dev/mail').set('Host', 'example.org').expect(404);
 });
+
+test('the Date header follows the clock part', async () => {
+  server.clock.advanceMinutes(90);
+  await server.api.get('/api/health').expect('Date', server.clock.now().toUTCString());
+});
