@@ -6,6 +6,7 @@ export const SHARED_TYPES = ['bike', 'scooter', 'car'];
 export const sharedStationQuerySchema = pointQuerySchema.extend({
   radiusMeters: z.coerce.number().int().min(50).max(3000).default(1000),
   limitPerType: z.coerce.number().int().min(1).max(30).default(5),
+  wheelchair: z.stringbool().default(false),
 });
 
 /** Returns available, empty, closed, or unknown for a provider that has fallen silent. */

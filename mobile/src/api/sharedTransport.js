@@ -1,4 +1,5 @@
 import { keepPreviousData, useQueries, useQuery } from '@tanstack/react-query';
+import { useQueryStore } from '../stores/queryStore';
 import { api } from './client';
 
 const COUNT_REFRESH_MS = 60_000;
@@ -15,13 +16,18 @@ function createStationQuery(point, options) {
 
 /** `options` may set `radiusMeters` and `limitPerType`. */
 export function useSharedStations(point, options) {
-  return useQuery({ ...createStationQuery(point, options), placeholderData: keepPreviousData });
+  const wheelchair = useQueryStore((state) => state.wheelchair);
+  return useQuery({
+    ...createStationQuery(point, { ...options, wheelchair }),
+    placeholderData: keepPreviousData,
+  });
 }
 
 /** Returns one list of stations per point, which is empty until it has loaded. */
 export function useSharedStationsPerPoint(points) {
+  const wheelchair = useQueryStore((state) => state.wheelchair);
   return useQueries({
-    queries: points.map((point) => createStationQuery(point)),
+    queries: points.map((point) => createStationQuery(point, { wheelchair })),
     combine: (results) => results.map(({ data = [] }) => data),
   });
 }

@@ -1,6 +1,7 @@
 import { useTranslation } from 'react-i18next';
 import { Platform, StyleSheet, View } from 'react-native';
 import { useDevice } from '../../device/DeviceContext';
+import { useQueryStore } from '../../stores/queryStore';
 import Button from '../Button';
 import Row from '../Row';
 import Sheet from '../Sheet';
@@ -19,6 +20,7 @@ export default function SharedStationSheet({ station, origin, onClose }) {
   const { t } = useTranslation();
   const { browser } = useDevice();
   const { describeFreeSlots } = useStationTexts();
+  const wheelchair = useQueryStore((state) => state.wheelchair);
   const { provider, rentalUris, type } = station;
   const rentalUri = Platform.select(rentalUris);
 
@@ -55,6 +57,7 @@ export default function SharedStationSheet({ station, origin, onClose }) {
       </Row>
       <WalkSection
         from={origin}
+        wheelchair={wheelchair}
         to={{ ...station, label: station.name }}
         destinationPin={<SharedPin type={type} available={station.available} />}
       />

@@ -5,7 +5,5 @@ import { useStationMarkers } from './useStationMarkers';
 /** Returns `{ markers, sheet }` for the nearest bike, scooter and car at each of `points`. */
 export function useSharedMarkers(points) {
   const stations = useSharedStationsPerPoint(points).flatMap(selectNearestPerType);
-  const { markers, sheet } = useStationMarkers(stations, points);
-  // An optional marker is hidden while it would cover the journey's own pins.
-  return { markers: markers.map((marker) => ({ ...marker, optional: true })), sheet };
+  return useStationMarkers(stations, points);
 }

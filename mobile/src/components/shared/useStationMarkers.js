@@ -23,6 +23,8 @@ export function useStationMarkers(stations, origins) {
     lat: station.lat,
     lon: station.lon,
     anchor: 'bottom',
+    // The map hides an optional marker while it would cover an earlier one.
+    optional: true,
     element: <SharedPin type={station.type} available={station.available} />,
     accessibilityLabel: describePin(station),
     onPress: () => setSelectedStation(station),

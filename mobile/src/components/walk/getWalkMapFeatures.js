@@ -8,20 +8,19 @@ export function getWalkLine({ shape, estimated }, colors) {
   return { id: 'walk', points: decodeShape(shape), color, dashed: estimated };
 }
 
-/** Returns the Map's `lines`, `markers` and `fitPoints`. Until `walk` has loaded, it has only ends. */
+function createPinMarker(id, { lat, lon, label }, element) {
+  return { id, lat, lon, label, element, anchor: 'bottom', emphasized: true };
+}
+
+/**
+ * Returns the Map's `lines`, `markers` and `fitPoints`. A `from` without a label is the phone's
+ * position, and `walk` is undefined until it has loaded.
+ */
 export function getWalkMapFeatures({ from, to, walk, destinationPin = <PlacePin /> }, colors) {
   const lines = walk ? [getWalkLine(walk, colors)] : [];
-  const markers = [
-    { id: 'from', lat: from.lat, lon: from.lon, anchor: 'center', element: <PositionDot /> },
-    {
-      id: 'to',
-      lat: to.lat,
-      lon: to.lon,
-      anchor: 'bottom',
-      element: destinationPin,
-      label: to.label,
-      emphasized: true,
-    },
-  ];
+  const originMarker = from.label
+    ? createPinMarker('from', from, <PlacePin kind="origin" />)
+    : { id: 'from', lat: from.lat, lon: from.lon, anchor: 'center', element: <PositionDot /> };
+  const markers = [originMarker, createPinMarker('to', to, destinationPin)];
   return { lines, markers, fitPoints: lines[0]?.points ?? [from, to] };
 }

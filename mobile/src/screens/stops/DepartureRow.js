@@ -52,5 +52,5 @@ const styles = StyleSheet.create({
   direction: { flexGrow: 1 },
   timeAndPlatform: { marginStart: 'auto' },
   times: { alignItems: 'flex-end' },
-  platform: { minWidth: 32, alignItems: 'flex-end' },
+  platform: { minWidth: 37, alignItems: 'flex-end' },
 });

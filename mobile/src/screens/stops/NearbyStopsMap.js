@@ -43,7 +43,9 @@ export default function NearbyStopsMap({ position, onOpenStop }) {
   const wheelchair = useQueryStore((state) => state.wheelchair);
   const query = useNearbyStops(position, wheelchair);
   const stops = query.data ?? [];
-  const { data: nearestWalk } = useWalk(position, stops[0], wheelchair);
+  // Placeholder stops belong to the previous position.
+  const nearestPlatform = query.isPlaceholderData ? null : stops[0]?.nearestPlatform;
+  const { data: nearestWalk } = useWalk(position, nearestPlatform, wheelchair);
   const { data: stations = [] } = useSharedStations(position);
   const shared = useStationMarkers(stations, [position]);
 
@@ -53,9 +55,9 @@ export default function NearbyStopsMap({ position, onOpenStop }) {
     lines: nearestWalk ? [getWalkLine(nearestWalk, colors)] : [],
     markers: [
       { id: 'position', ...position, anchor: 'center', element: <PositionDot /> },
-      ...shared.markers,
       // The nearest stop comes last, so that it is drawn on top.
       ...stops.map((stop) => createStopMarker(stop, onOpenStop)).reverse(),
+      ...shared.markers,
     ],
   };
   const tags = (

@@ -27,7 +27,7 @@ export default function SharedMapScreen({ navigation, route }) {
   const isSelected = (station) => selectedType === null || station.type === selectedType;
   const stations = (listQuery.data ?? []).filter(isSelected);
   const { markers, sheet, openStation } = useStationMarkers(
-    [...mapStations.filter(isSelected), ...stations],
+    [...stations, ...mapStations.filter(isSelected)],
     [place],
   );
 

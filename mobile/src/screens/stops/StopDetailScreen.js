@@ -17,7 +17,7 @@ import DepartureBoard from './DepartureBoard';
 import { getLatestLiveUpdate } from './getLatestLiveUpdate';
 import StopFacts from './StopFacts';
 
-/** `route.params.stop` is a Place with a `stopId`. */
+/** `route.params.stop` is a Place with a `stopId`. The walk ends at its `nearestPlatform`. */
 export default function StopDetailScreen({ navigation, route }) {
   const { t } = useTranslation();
   const position = usePosition();
@@ -48,7 +48,13 @@ export default function StopDetailScreen({ navigation, route }) {
       <QuerySection query={query}>
         <DepartureBoard departures={departures} />
       </QuerySection>
-      {position && <WalkSection from={position} to={stop} wheelchair={wheelchair} />}
+      {position && (
+        <WalkSection
+          from={position}
+          to={{ ...stop, ...route.params.stop.nearestPlatform }}
+          wheelchair={wheelchair}
+        />
+      )}
     </Screen>
   );
 }

@@ -8,7 +8,7 @@ const MAX_DETOUR_FACTOR = 1.5;
 export function listSharedStations(
   { geography, sharedTransport },
   point,
-  { radiusMeters, limitPerType, types = SHARED_TYPES },
+  { radiusMeters, limitPerType, wheelchair, types = SHARED_TYPES },
 ) {
   const walkRouter = geography.getWalkRouter();
   const stations = types.flatMap((type) =>
@@ -16,6 +16,7 @@ export function listSharedStations(
   );
   const distances = walkRouter.getWalkDistances(point, stations, {
     maxMeters: radiusMeters * MAX_DETOUR_FACTOR,
+    wheelchair,
   });
   return stations
     .map((station, index) => ({
