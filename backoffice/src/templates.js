@@ -15,14 +15,12 @@ function renderIcon(name) {
 
 /** Renders a template. `<%=` escapes its value; `<%~` does not, and is for icons and includes only. */
 export function renderTemplate(name, data) {
-  const formatMoment = (instant) =>
-    `${data.formatDay(instant, data.now)}, ${data.formatTime(instant)}`;
   return eta.render(name, {
     ...labels,
     ...messages,
     NAVIGATION,
     renderIcon,
-    formatMoment,
+
     ...data,
   });
 }

@@ -6,7 +6,7 @@ import { sendPage } from './pages.js';
 
 export async function showLookup(req, res) {
   const query = lookupSchema.parse(req.query).q;
-  const { matches, swipeTripId } = query ? await searchRecords(req.context, query) : {};
+  const { matches, swipeTripId } = await searchRecords(req.context, query);
   if (swipeTripId) res.redirect(`/admin/swipe-trips/${swipeTripId}`);
   else await sendPage(req, res, 'lookup', { query, matches });
 }

@@ -1,5 +1,6 @@
 import { renderTemplate } from '@perron/backoffice/templates';
 import { getLanguage } from '@perron/locales/languages';
+import { getDutchDate } from '@perron/rules/dutchTime';
 import { z, ZodError } from 'zod';
 import { ApiError } from '../../ApiError.js';
 import { createCsrfToken } from '../../middlewares/adminSecurity.js';
@@ -7,12 +8,24 @@ import { toApiError } from '../../middlewares/handleErrors.js';
 import { getQueueSizes } from '../../services/backOffice/queues.js';
 import { getFormatters } from '../../services/translation.js';
 
+const formatters = getFormatters('en');
+
+/** Formats `instant` as "Today, 09:24", or with its full date if it is in another year. */
+function formatDateTime(instant, now) {
+  const date = getDutchDate(instant);
+  const isCurrentYear = date.slice(0, 4) === getDutchDate(now).slice(0, 4);
+  const day = isCurrentYear
+    ? formatters.formatDay(instant, now)
+    : formatters.formatCalendarDate(date);
+  return `${day}, ${formatters.formatTime(instant)}`;
+}
+
 /** Sends the template `pages/<name>`, rendered with `data` and what every page needs. */
 export async function sendPage(req, res, name, data) {
   const html = renderTemplate(`/pages/${name}`, {
-    ...getFormatters('en'),
+    ...formatters,
+    formatDateTime: (instant) => formatDateTime(instant, req.context.clock.now()),
     getLanguage,
-    now: req.context.clock.now(),
     agent: req.agent,
     queueSizes: req.agent && (await getQueueSizes(req.context)),
     csrfToken: createCsrfToken(req, res),
