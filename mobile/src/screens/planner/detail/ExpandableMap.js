@@ -4,6 +4,7 @@ import { StyleSheet, View } from 'react-native';
 import { useSafeAreaFrame } from 'react-native-safe-area-context';
 import IconButton from '../../../components/IconButton';
 import JourneyMap from '../../../components/map/JourneyMap';
+import { useBikeOfferLines } from '../../../components/shared/useBikeOfferLines';
 import { useSharedMarkers } from '../../../components/shared/useSharedMarkers';
 import { RADIUS } from '../../../theme/metrics';
 
@@ -14,11 +15,13 @@ export default function ExpandableMap({ journey }) {
   const frame = useSafeAreaFrame();
   const [isExpanded, setIsExpanded] = useState(false);
   const { markers, sheet } = useSharedMarkers([journey.from, journey.to]);
+  const bikeOfferLines = useBikeOfferLines(journey);
   return (
     <View>
       <JourneyMap
         key={isExpanded}
         journey={journey}
+        extraLines={bikeOfferLines}
         extraMarkers={markers}
         padding={MAP_PADDING}
         style={{ height: frame.height * (isExpanded ? 0.66 : 0.27) }}
