@@ -2,6 +2,7 @@ import { z } from 'zod';
 
 // One schema per record for GBFS 1.x, 2.x and 3.0. A malformed optional field counts as absent.
 
+// A larger timestamp is from a feed that publishes milliseconds.
 const MAX_POSIX_SECONDS = 1e11;
 const optional = (schema) => schema.optional().catch(undefined);
 
@@ -16,8 +17,8 @@ const flagSchema = z.union([z.boolean(), z.number().transform(Boolean), z.string
 /** POSIX seconds before version 3, RFC 3339 since. The result is in milliseconds. */
 export const timestampSchema = z.union([
   numberSchema
-    .pipe(z.number().positive().max(MAX_POSIX_SECONDS))
-    .transform((seconds) => seconds * 1000),
+    .pipe(z.number().positive())
+    .transform((value) => (value > MAX_POSIX_SECONDS ? value : value * 1000)),
   z.iso.datetime({ offset: true }).transform((text) => Date.parse(text)),
 ]);
 

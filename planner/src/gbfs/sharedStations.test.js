@@ -169,6 +169,14 @@ describe('age of a count', () => {
     assert.equal(readStations(createDockedData(), { envelope })[0].available, null);
   });
 
+  it('reads an update time in milliseconds', () => {
+    const envelope = { last_updated: NOW_MS - 5 * MINUTE_MS };
+    assert.equal(
+      readStations(createDockedData(), { envelope })[0].updatedAt,
+      '2027-03-09T07:55:00.000Z',
+    );
+  });
+
   it('ignores an update time in the future', () => {
     const envelope = { last_updated: '2030-01-01T00:00:00Z' };
     assert.equal(

@@ -40,7 +40,7 @@ const useStyles = createThemedStyles((colors) => ({
     paddingVertical: 4,
     borderRadius: RADIUS.pill,
     borderWidth: 1,
-    borderColor: colors.border,
+    borderColor: colors.mapNetwork,
     backgroundColor: colors.surface,
     boxShadow: `0 2px 5px ${colors.shadow}`,
   },

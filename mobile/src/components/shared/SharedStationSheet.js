@@ -38,7 +38,7 @@ export default function SharedStationSheet({ station, origin, onClose }) {
 
   return (
     <Sheet title={station.name} footer={footer} onClose={onClose}>
-      <Row gap={14}>
+      <Row wrap gap={14}>
         <VehicleTile type={type} drawingWidth={84} style={styles.tile} />
         <View style={styles.texts}>
           <Typography
@@ -67,5 +67,5 @@ export default function SharedStationSheet({ station, origin, onClose }) {
 
 const styles = StyleSheet.create({
   tile: { padding: 10 },
-  texts: { flex: 1, gap: 2 },
+  texts: { flexShrink: 1, gap: 2 },
 });

@@ -6,7 +6,7 @@ import Row from '../../components/Row';
 import Typography from '../../components/Typography';
 import { useDepartureTexts } from './useDepartureTexts';
 
-const MIN_DIRECTION_WIDTH = 84;
+const MIN_SERVICE_WIDTH = 110;
 
 export default function DepartureRow({ departure, hasCountdown = false, style }) {
   const { fontScale } = useWindowDimensions();
@@ -15,13 +15,10 @@ export default function DepartureRow({ departure, hasCountdown = false, style })
   return (
     <View accessible role="group" aria-label={label} style={style}>
       <Row aria-hidden wrap>
-        <LineBadge mode={departure.mode} line={departure.line} style={styles.badge} />
-        <Typography
-          variant={hasCountdown ? 'body' : 'detail'}
-          style={[styles.direction, { flexBasis: MIN_DIRECTION_WIDTH * fontScale }]}
-        >
-          {departure.direction}
-        </Typography>
+        <Row wrap style={[styles.service, { flexBasis: MIN_SERVICE_WIDTH * fontScale }]}>
+          <LineBadge mode={departure.mode} line={departure.line} style={styles.badge} />
+          <Typography variant={hasCountdown ? 'body' : 'detail'}>{departure.direction}</Typography>
+        </Row>
         <Row gap={10} style={styles.timeAndPlatform}>
           <View style={styles.times}>
             <LiveTime
@@ -49,7 +46,7 @@ export default function DepartureRow({ departure, hasCountdown = false, style })
 
 const styles = StyleSheet.create({
   badge: { minWidth: 54 },
-  direction: { flexGrow: 1 },
+  service: { flexGrow: 1 },
   timeAndPlatform: { marginStart: 'auto' },
   times: { alignItems: 'flex-end' },
   platform: { minWidth: 37, alignItems: 'flex-end' },

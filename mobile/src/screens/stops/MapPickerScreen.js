@@ -52,7 +52,13 @@ export default function MapPickerScreen({ navigation, route }) {
   return (
     <Screen
       scroll={false}
-      header={<ScreenHeader title={t('placeSearch.pickOnMap')} onBack={navigation.goBack} />}
+      header={
+        <ScreenHeader
+          title={t('placeSearch.pickOnMap')}
+          subtitle={t('mapPicker.hint')}
+          onBack={navigation.goBack}
+        />
+      }
       footer={
         <Button
           icon="checkmark"
@@ -76,7 +82,6 @@ export default function MapPickerScreen({ navigation, route }) {
           icon="location"
           tone="success"
           title={isLoading ? t('common.loading') : getLabel()}
-          subtitle={t('mapPicker.hint')}
         />
       </ListGroup>
     </Screen>
