@@ -1,6 +1,7 @@
 import { useTranslation } from 'react-i18next';
 import { ScrollView, StyleSheet, View } from 'react-native';
 
+import IconButton from '../../components/IconButton';
 import PositionDot from '../../components/map/PositionDot';
 import { useDevice } from '../../device/DeviceContext';
 import { GUTTER } from '../../theme/metrics';
@@ -9,7 +10,7 @@ const CARD_OVERLAP = 28;
 const MAP_PADDING = { top: 0, bottom: CARD_OVERLAP + 12 };
 
 /** A map that takes the height its `children` leave, with their first card overlapping it. */
-export default function SwipeMapLayout({ position, markers, lines, children }) {
+export default function SwipeMapLayout({ position, markers, lines, mapAction, children }) {
   const { t } = useTranslation();
   const { Map } = useDevice();
   const positionMarkers = position
@@ -29,6 +30,9 @@ export default function SwipeMapLayout({ position, markers, lines, children }) {
           style={styles.map}
         />
       )}
+      {hasMap && mapAction && (
+        <IconButton raised color="primaryText" style={styles.mapAction} {...mapAction} />
+      )}
       <View style={styles.cards}>{children}</View>
     </ScrollView>
   );
@@ -37,5 +41,6 @@ export default function SwipeMapLayout({ position, markers, lines, children }) {
 const styles = StyleSheet.create({
   scrollContent: { flexGrow: 1 },
   map: { flexGrow: 1, minHeight: 190, marginBottom: -(CARD_OVERLAP + GUTTER) },
+  mapAction: { position: 'absolute', top: 12, start: GUTTER },
   cards: { padding: GUTTER, paddingBottom: 12, gap: 12 },
 });

@@ -40,7 +40,9 @@ export default function SwipePassScreen({ navigation }) {
         ) : (
           <ValidityBand label={t('swipeStatuses.in_progress')} />
         )}
-        <QrCode payload={trip.qrPayload} />
+        <View style={styles.code}>
+          <QrCode payload={trip.qrPayload} />
+        </View>
         <Perforation />
         <View style={styles.details}>
           <Row wrap spread>
@@ -58,5 +60,6 @@ export default function SwipePassScreen({ navigation }) {
 }
 
 const styles = StyleSheet.create({
+  code: { paddingBottom: 6 },
   details: { padding: GUTTER, paddingTop: 8, gap: 10 },
 });

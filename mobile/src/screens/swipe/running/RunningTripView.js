@@ -35,7 +35,15 @@ export default function RunningTripView({ trip, swipeOut, header, onOpen }) {
 
   return (
     <Screen scroll={false} header={header} footer={slider}>
-      <SwipeMapLayout position={position} {...getTripMapFeatures(trip, quote, colors)}>
+      <SwipeMapLayout
+        position={position}
+        mapAction={{
+          icon: 'qr-code',
+          label: t('tickets.qrCode'),
+          onPress: () => onOpen('SwipePass'),
+        }}
+        {...getTripMapFeatures(trip, quote, colors)}
+      >
         <RunningTripCard trip={trip} quote={quote} />
         <ButtonRow>
           <Button

@@ -30,7 +30,7 @@ export default function SwipeInCard({ areaQuery, position, onOpen }) {
         <Typography role="heading" aria-level={2} variant="title">
           {t('swipe.intro')}
         </Typography>
-        <Typography color="muted">{t('swipe.introMessage')}</Typography>
+        {nearest.isInRange && <Typography color="muted">{t('swipe.introMessage')}</Typography>}
         <Divider />
         <NearestStop
           {...nearest}
