@@ -1,6 +1,7 @@
 import { TRANSIT_MODES } from '@perron/rules/journeys';
 import { groupByKey } from '../collections/groupByKey.js';
 import { createStringTable, getString } from '../snapshot/stringTable.js';
+import { createTermList } from './termList.js';
 import { getIndexTerms } from './tokenize.js';
 
 export const PLACE_KINDS = ['station', 'stop', 'town', 'landmark', 'street', 'postcode'];
@@ -69,7 +70,7 @@ export function buildPlaceIndex(places) {
       placeIndices: Uint32Array.from(names, (name) => name.placeIndex),
       ownTermCounts: Uint8Array.from(names, (name) => name.ownTermCount),
     },
-    terms: createStringTable(terms),
+    terms: createTermList(terms),
     termsByName,
     namesByTerm,
   };

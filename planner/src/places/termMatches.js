@@ -1,5 +1,5 @@
 import { findLowerBound } from '../collections/binarySearch.js';
-import { getString } from '../snapshot/stringTable.js';
+import { getTerm } from './termList.js';
 import { expandWord } from './tokenize.js';
 
 export const EXACT_QUALITY = 1;
@@ -7,11 +7,11 @@ const PREFIX_FACTOR = 0.75;
 const TYPO_QUALITY = 0.55;
 const MIN_TYPO_LENGTH = 4;
 
-// `terms` is a sorted string table, so the terms that share a prefix are one range `{ start, end }`.
+// `terms` is a sorted term list, so the terms that share a prefix are one range `{ start, end }`.
 
 function findPrefixRange(terms, prefix, range) {
-  const start = findLowerBound(range.start, range.end, (term) => getString(terms, term) < prefix);
-  const hasPrefix = (term) => getString(terms, term).startsWith(prefix);
+  const start = findLowerBound(range.start, range.end, (term) => getTerm(terms, term) < prefix);
+  const hasPrefix = (term) => getTerm(terms, term).startsWith(prefix);
   const isEmpty = start === range.end || !hasPrefix(start);
   return { start, end: isEmpty ? start : findLowerBound(start, range.end, hasPrefix) };
 }
@@ -20,15 +20,15 @@ function findPrefixMatches(terms, prefix, range, quality) {
   const { start, end } = findPrefixRange(terms, prefix, range);
   if (start === end) return [];
   const matches = [{ start, end, quality: quality * PREFIX_FACTOR }];
-  if (getString(terms, start) === prefix) matches.push({ start, end: start + 1, quality });
+  if (getTerm(terms, start) === prefix) matches.push({ start, end: start + 1, quality });
   return matches;
 }
 
 /** Splits the range of the terms that start with `prefix` by their next character. */
 function* getBranches(terms, prefix, range) {
-  let start = getString(terms, range.start) === prefix ? range.start + 1 : range.start;
+  let start = getTerm(terms, range.start) === prefix ? range.start + 1 : range.start;
   while (start < range.end) {
-    const branchPrefix = getString(terms, start).slice(0, prefix.length + 1);
+    const branchPrefix = getTerm(terms, start).slice(0, prefix.length + 1);
     const branch = findPrefixRange(terms, branchPrefix, { start, end: range.end });
     yield { prefix: branchPrefix, ...branch };
     start = branch.end;
