@@ -1,3 +1,4 @@
+import { createIntegerKey } from './columns.js';
 import { NONE } from './constants.js';
 import { matchShape, measureStops } from './matchShape.js';
 
@@ -11,10 +12,6 @@ const CALL_COLUMN_TYPES = {
   meters: Uint32Array,
   shapePointIndices: Uint32Array,
 };
-
-function getCallKey({ stopIndex, sequence, pickupType, dropOffType, headsignIndex }) {
-  return `${stopIndex} ${sequence} ${pickupType} ${dropOffType} ${headsignIndex}`;
-}
 
 /** Stores each distinct combination of route, shape and calls once, for all its trips. */
 export class StopListBuilder {
@@ -30,7 +27,11 @@ export class StopListBuilder {
   }
 
   getIndex(template, stopTimes) {
-    const key = [template.routeIndex, template.shapeIndex, ...stopTimes.map(getCallKey)].join();
+    const values = [template.routeIndex, template.shapeIndex];
+    for (const { stopIndex, sequence, pickupType, dropOffType, headsignIndex } of stopTimes) {
+      values.push(stopIndex, sequence, pickupType, dropOffType, headsignIndex);
+    }
+    const key = createIntegerKey(values);
     if (!this.#indicesByKey.has(key)) this.#indicesByKey.set(key, this.#add(template, stopTimes));
     return this.#indicesByKey.get(key);
   }

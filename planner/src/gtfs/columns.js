@@ -1,3 +1,5 @@
+import { groupByKey } from '../collections/groupByKey.js';
+
 /** Returns one property of `records` as a typed array. */
 export function createColumn(ArrayType, records, property) {
   const column = new ArrayType(records.length);
@@ -10,15 +12,19 @@ export function createColumn(ArrayType, records, property) {
  * The items of group g are `items[starts[g]]` up to `items[starts[g + 1]]`, in ascending order.
  */
 export function createGroupIndex(groupIndices, groupCount) {
-  const starts = new Uint32Array(groupCount + 1);
-  for (const group of groupIndices) if (group >= 0) starts[group + 1] += 1;
-  for (let group = 0; group < groupCount; group++) starts[group + 1] += starts[group];
-  const items = new Uint32Array(starts[groupCount]);
-  const nextSlots = starts.slice();
-  groupIndices.forEach((group, item) => {
-    if (group >= 0) items[nextSlots[group]++] = item;
+  const { starts, values: items } = groupByKey(groupCount, (visit) => {
+    groupIndices.forEach((group, item) => {
+      if (group >= 0) visit(group, item);
+    });
   });
   return { starts, items };
+}
+
+/** Returns a Map key for 32-bit `values`: their raw bytes, which is faster than joining digits. */
+export function createIntegerKey(values) {
+  const bytes = Buffer.allocUnsafe(values.length * 4);
+  for (let index = 0; index < values.length; index++) bytes.writeInt32LE(values[index], index * 4);
+  return bytes.toString('latin1');
 }
 
 export function appendToGroup(groups, key, item) {

@@ -35,31 +35,40 @@ function projectStop({ xScale, xs, ys, lengths }, segment, stop) {
 }
 
 /**
- * Assigns a segment to each stop, in order, minimising the summed offsets. The nearest segment
- * alone would pick the wrong pass where a line uses a street twice.
+ * Advances `state` by one stop. For each segment, `state` holds the lowest total cost with the
+ * latest stop on it, and that stop's length. Returns the previous stop's segment for each.
+ */
+function addStop(line, { costs, lengths }, stop) {
+  const previousSegments = new Uint32Array(line.segmentCount);
+  let earlierCost = Infinity;
+  let earlierSegment = 0;
+  for (let segment = 0; segment < line.segmentCount; segment++) {
+    const { offset, length } = projectStop(line, segment, stop);
+    const previousCost = costs[segment];
+    const sameSegmentCost = previousCost + Math.max(0, lengths[segment] - length);
+    previousSegments[segment] = sameSegmentCost < earlierCost ? segment : earlierSegment;
+    costs[segment] = offset + Math.min(sameSegmentCost, earlierCost);
+    lengths[segment] = length;
+    if (previousCost < earlierCost) {
+      earlierCost = previousCost;
+      earlierSegment = segment;
+    }
+  }
+  return previousSegments;
+}
+
+/**
+ * Assigns a segment to each stop, in order, minimising offsets and backward travel. The nearest
+ * segment alone would pick the wrong pass where a line uses a street twice.
  */
 function assignSegments(line, stops) {
-  const { segmentCount } = line;
-  // costs[s] and choices[stop][s] hold the optimum when the stop is on segment s or earlier.
-  const costs = new Float64Array(segmentCount);
-  const choices = stops.map((stop) => {
-    const bestSegments = new Uint32Array(segmentCount);
-    for (let segment = 0; segment < segmentCount; segment++) {
-      const cost = costs[segment] + projectStop(line, segment, stop).offset;
-      const isBest = segment === 0 || cost < costs[segment - 1];
-      costs[segment] = isBest ? cost : costs[segment - 1];
-      bestSegments[segment] = isBest ? segment : bestSegments[segment - 1];
-    }
-    return bestSegments;
-  });
-
-  const segments = new Array(stops.length);
-  let segment = segmentCount - 1;
-  for (let position = stops.length - 1; position >= 0; position--) {
-    segment = choices[position][segment];
-    segments[position] = segment;
+  const [costs, lengths] = [0, 1].map(() => new Float64Array(line.segmentCount));
+  const previousSegments = stops.map((stop) => addStop(line, { costs, lengths }, stop));
+  const segments = [costs.indexOf(costs.reduce((first, second) => Math.min(first, second)))];
+  for (let position = stops.length - 1; position > 0; position--) {
+    segments.push(previousSegments[position][segments.at(-1)]);
   }
-  return segments;
+  return segments.reverse();
 }
 
 /**

@@ -1,3 +1,4 @@
+import { createIntegerKey } from './columns.js';
 import { SECONDS_PER_DAY } from './constants.js';
 import { BLANK } from './fields.js';
 
@@ -68,7 +69,7 @@ export class TimeOffsetPool {
   #startsByKey = new Map();
 
   getStart(offsets) {
-    const key = offsets.join();
+    const key = createIntegerKey(offsets);
     if (!this.#startsByKey.has(key)) {
       this.#startsByKey.set(key, this.offsets.length);
       for (const offset of offsets) this.offsets.push(offset);

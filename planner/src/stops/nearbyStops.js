@@ -20,23 +20,24 @@ function findGroupWalks({ timetable, walkRouter }, point, wheelchair) {
   const places = platforms.map((stopIndex) => getStopPlace(feed, stopIndex));
   const options = { maxMeters: MAX_WALK_METERS, wheelchair };
 
-  const metersByLeader = new Map();
-  walkRouter.getWalkDistances(point, places, options).forEach((meters, index) => {
-    const leader = feed.stopGroups.leaderIndices[platforms[index]];
-    if (meters < (metersByLeader.get(leader) ?? Infinity)) metersByLeader.set(leader, meters);
+  const walks = new Map();
+  walkRouter.getWalkDistances(point, places, options).forEach((distanceMeters, index) => {
+    const stopIndex = feed.stopGroups.leaderIndices[platforms[index]];
+    if (distanceMeters >= (walks.get(stopIndex)?.distanceMeters ?? Infinity)) return;
+    const { lat, lon } = places[index];
+    walks.set(stopIndex, { stopIndex, distanceMeters, nearestPlatform: { lat, lon } });
   });
-  return [...metersByLeader]
-    .map(([stopIndex, distanceMeters]) => ({ stopIndex, distanceMeters }))
-    .sort((first, second) => first.distanceMeters - second.distanceMeters);
+  return [...walks.values()].sort((first, second) => first.distanceMeters - second.distanceMeters);
 }
 
 /** Returns the stops within 1 km in a straight line, each with its walk and next departures. */
 export function listNearbyStops(network, { lat, lon, wheelchair }, now) {
   const { timetable } = network;
   const walks = findGroupWalks(network, { lat, lon }, wheelchair).slice(0, MAX_STOP_COUNT);
-  return walks.map(({ stopIndex, distanceMeters }) => ({
+  return walks.map(({ stopIndex, distanceMeters, nearestPlatform }) => ({
     ...getGroupPlace(timetable.feed, stopIndex),
     accessible: getGroupAccess(timetable, stopIndex),
+    nearestPlatform,
     distanceMeters,
     walkMinutes: getWalkMinutes(distanceMeters, wheelchair),
     departures: listDepartures(network, stopIndex, { now, count: DEPARTURE_COUNT, wheelchair }),
