@@ -4,14 +4,33 @@ import { UNREACHED } from './limits.js';
 import { getCallEnd } from './network/indexNetwork.js';
 import { findFirstRun, getBoardTime, getCallPosition, NO_RUN } from './network/runTimes.js';
 
-/** Returns the calls at `stop` where the traveller may board. */
-export function listBoardCalls({ network, usablePatterns, minAccess }, stop) {
-  const { starts, values } = network.boardCallsByStop;
+const NO_RULES = [];
+
+/** Tells whether the traveller may use `pattern` and it can have a run from `start` to `end`. */
+export function isPatternUsable({ network, usablePatterns }, pattern, start, end) {
+  return (
+    network.patternEndTimes[pattern] >= start &&
+    network.patternStartTimes[pattern] <= end &&
+    usablePatterns[pattern] === 1
+  );
+}
+
+/** Returns the calls at `stop` where the traveller might board from `start` to `end`. */
+export function listBoardCalls(space, stop, start, end) {
+  const { boardCallsByStop, boardAccess, callLines, callStarts, lineStarts } = space.network;
   const calls = [];
-  for (let index = starts[stop]; index < starts[stop + 1]; index++) {
-    const call = values[index];
-    const isUsable = usablePatterns[network.callPatterns[call]];
-    if (isUsable && network.boardAccess[call] >= minAccess) calls.push(call);
+  for (
+    let index = boardCallsByStop.starts[stop];
+    index < boardCallsByStop.starts[stop + 1];
+    index++
+  ) {
+    const lineCall = boardCallsByStop.values[index];
+    if (boardAccess[lineCall] < space.minAccess) continue;
+    const line = callLines[lineCall];
+    const position = lineCall - callStarts[lineStarts[line]];
+    for (let pattern = lineStarts[line]; pattern < lineStarts[line + 1]; pattern++) {
+      if (isPatternUsable(space, pattern, start, end)) calls.push(callStarts[pattern] + position);
+    }
   }
   return calls;
 }
@@ -34,9 +53,9 @@ export function listFirstBoardings(space, window, maxRunsPerCall = Infinity) {
   const { network } = space;
   const boardings = [];
   for (const [stop, { seconds }] of space.sourceWalks) {
-    for (const call of listBoardCalls(space, stop)) {
+    const [start, end] = [window.start + seconds, window.end + seconds];
+    for (const call of listBoardCalls(space, stop, start, end)) {
       const position = getCallPosition(network, call);
-      const [start, end] = [window.start + seconds, window.end + seconds];
       for (const run of listRunsBetween(network, call, start, end, maxRunsPerCall)) {
         boardings.push({ call, run, departure: getBoardTime(network, run, position) - seconds });
       }
@@ -59,8 +78,8 @@ export function listNextPatterns({ network, usablePatterns }, pattern) {
 export function listEdgeRules({ timetable, network }, alightCall, edge) {
   const { feed, footpaths } = timetable;
   const { edgesOut, alightRuleSide, boardRuleSide } = network;
-  if (!network.callHasRules[alightCall]) return [];
-  if (!footpaths.hasVehicleRules[edgesOut.footpaths[edge]]) return [];
+  if (!network.callHasRules[alightCall]) return NO_RULES;
+  if (!footpaths.hasVehicleRules[edgesOut.footpaths[edge]]) return NO_RULES;
   return listVehicleRules(feed, alightRuleSide, getCallEnd(network, alightCall)).filter((rule) =>
     matchesStop(feed, boardRuleSide, rule, edgesOut.stops[edge]),
   );

@@ -16,7 +16,8 @@ function isAccessible(accessibility, { accessible, tripIndex, routeIndex }) {
 
 /**
  * Packs `liveTrips` into typed arrays that can be posted to a worker thread. The calls of live trip
- * `i` start at `callStarts[i]`. `times` holds every arrival and then every departure.
+ * `i` start at `callStarts[i]`. `timeOffsets` holds every arrival and then every departure, in
+ * seconds after the trip's start time.
  */
 export function buildLiveOverlay({ feed, accessibility }, liveTrips) {
   const callStarts = new Int32Array(liveTrips.length + 1);
@@ -26,18 +27,20 @@ export function buildLiveOverlay({ feed, accessibility }, liveTrips) {
   const callCount = callStarts[liveTrips.length];
   const stopIndices = new Int32Array(callCount);
   const skipped = new Uint8Array(callCount);
-  const times = new Int32Array(2 * callCount);
+  const timeOffsets = new Int32Array(2 * callCount);
   liveTrips.forEach((trip, index) => {
     stopIndices.set(trip.stopIndices, callStarts[index]);
     skipped.set(trip.skipped, callStarts[index]);
-    times.set(trip.arrivals, callStarts[index]);
-    times.set(trip.departures, callCount + callStarts[index]);
+    const getOffset = (time) => time - trip.departures[0];
+    timeOffsets.set(trip.arrivals.map(getOffset), callStarts[index]);
+    timeOffsets.set(trip.departures.map(getOffset), callCount + callStarts[index]);
   });
 
   return {
     id: randomUUID(),
     tripIndices: Int32Array.from(liveTrips, (trip) => trip.tripIndex),
     dayIndices: Int32Array.from(liveTrips, (trip) => trip.dayIndex),
+    startTimes: Int32Array.from(liveTrips, (trip) => trip.departures[0]),
     cancelled: Uint8Array.from(liveTrips, (trip) => trip.cancelled),
     hasOwnStops: Uint8Array.from(liveTrips, (trip) => hasOwnStops(feed, trip)),
     addedRouteIndices: Int32Array.from(liveTrips, (trip) => trip.routeIndex ?? -1),
@@ -45,6 +48,6 @@ export function buildLiveOverlay({ feed, accessibility }, liveTrips) {
     callStarts,
     stopIndices,
     skipped,
-    times,
+    timeOffsets,
   };
 }

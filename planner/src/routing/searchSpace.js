@@ -4,36 +4,55 @@ import { LRUCache } from 'lru-cache';
 import { getDayIndexAt } from '../gtfs/serviceDays.js';
 import { resolveChange } from '../timetable/changes.js';
 import { UNREACHED } from './limits.js';
-import { OPEN, STEP_FREE } from './network/callColumns.js';
+import { OPEN, STEP_FREE } from './network/lineCalls.js';
 import { getNetwork } from './network/networkCache.js';
 import { getScratchArray } from './scratchArrays.js';
 
-const MAX_CACHED_TRAVELLER_COUNT = 6;
+const MAX_CACHED_TRAVELLER_COUNT = 12;
 
 const changeTimeCaches = new WeakMap();
 
 /** Returns the change time along each edge of `adjacency`, or UNREACHED where it is impossible. */
-function getChangeSeconds(timetable, adjacency, traveller) {
-  if (!changeTimeCaches.has(adjacency)) {
-    changeTimeCaches.set(adjacency, new LRUCache({ max: MAX_CACHED_TRAVELLER_COUNT }));
+function computeChangeSeconds(timetable, adjacency, traveller) {
+  const seconds = new Int32Array(adjacency.footpaths.length);
+  adjacency.footpaths.forEach((footpath, edge) => {
+    seconds[edge] = resolveChange(timetable, footpath, traveller)?.seconds ?? UNREACHED;
+  });
+  return seconds;
+}
+
+function computeChangeTimes(timetable, { edgesOut, edgesIn }, traveller) {
+  const { hasVehicleRules } = timetable.footpaths;
+  return {
+    changeSecondsOut: computeChangeSeconds(timetable, edgesOut, traveller),
+    // A lower bound: a rule for a route or trip can allow a change in no time at all.
+    minChangeSecondsIn: computeChangeSeconds(timetable, edgesIn, traveller).map((seconds, edge) =>
+      hasVehicleRules[edgesIn.footpaths[edge]] ? 0 : seconds,
+    ),
+  };
+}
+
+function getChangeTimes(timetable, network, traveller) {
+  if (!changeTimeCaches.has(timetable)) {
+    changeTimeCaches.set(timetable, new LRUCache({ max: MAX_CACHED_TRAVELLER_COUNT }));
   }
-  const cache = changeTimeCaches.get(adjacency);
-  const key = `${traveller.wheelchair}:${traveller.minChangeMinutes}`;
-  if (!cache.has(key)) {
-    const seconds = new Int32Array(adjacency.footpaths.length);
-    adjacency.footpaths.forEach((footpath, edge) => {
-      seconds[edge] = resolveChange(timetable, footpath, traveller)?.seconds ?? UNREACHED;
-    });
-    cache.set(key, seconds);
-  }
+  const cache = changeTimeCaches.get(timetable);
+  const key = `${network.sign}:${traveller.wheelchair}:${traveller.minChangeMinutes}`;
+  if (!cache.has(key)) cache.set(key, computeChangeTimes(timetable, network, traveller));
   return cache.get(key);
 }
 
-function markUsablePatterns({ routes }, network, { wheelchair, modes }) {
-  const isRouteUsable = routes.map(({ mode }) => modes.includes(mode));
-  return network.patternAccessible.map((isAccessible, pattern) =>
-    isRouteUsable[network.patternRoutes[pattern]] && (isAccessible || !wheelchair) ? 1 : 0,
-  );
+function markUsablePatterns({ timetable, network, traveller, usablePatterns, usableLines }) {
+  const { wheelchair, modes } = traveller;
+  const { lineStarts, patternRoutes, patternAccessible } = network;
+  const isRouteUsable = timetable.feed.routes.map(({ mode }) => modes.includes(mode));
+  for (let line = 0; line < network.lineCount; line++) {
+    if (!isRouteUsable[patternRoutes[lineStarts[line]]]) continue;
+    for (let pattern = lineStarts[line]; pattern < lineStarts[line + 1]; pattern++) {
+      usablePatterns[pattern] = wheelchair ? patternAccessible[pattern] : 1;
+      usableLines[line] |= usablePatterns[pattern];
+    }
+  }
 }
 
 export function createSearchSpace(engine, { origin, destination, traveller, time, timeMode }) {
@@ -42,7 +61,8 @@ export function createSearchSpace(engine, { origin, destination, traveller, time
   const [source, target] = network.sign > 0 ? [origin, destination] : [destination, origin];
   const targetSeconds = getScratchArray('targetSeconds', Int32Array, network.stopCount, UNREACHED);
   for (const [stop, walk] of target.walks) targetSeconds[stop] = walk.seconds;
-  return {
+  const { changeSecondsOut, minChangeSecondsIn } = getChangeTimes(timetable, network, traveller);
+  const space = {
     timetable,
     network,
     traveller,
@@ -51,8 +71,11 @@ export function createSearchSpace(engine, { origin, destination, traveller, time
     targetWalks: target.walks,
     targetSeconds,
     minAccess: traveller.wheelchair ? STEP_FREE : OPEN,
-    usablePatterns: markUsablePatterns(timetable.feed, network, traveller),
-    changeSecondsOut: getChangeSeconds(timetable, network.edgesOut, traveller),
-    changeSecondsIn: getChangeSeconds(timetable, network.edgesIn, traveller),
+    usablePatterns: new Uint8Array(network.patternCount),
+    usableLines: new Uint8Array(network.lineCount),
+    changeSecondsOut,
+    minChangeSecondsIn,
   };
+  markUsablePatterns(space);
+  return space;
 }

@@ -35,9 +35,3 @@ export function findStopsWithin(timetable, point, maxMeters) {
   const isIncluded = (stop) => timetable.feed.stops.modeMasks[stop] !== 0;
   return findPlatforms(timetable, point, { maxMeters, isIncluded });
 }
-
-/** Returns the `maxCount` nearest served platforms that pass `isCandidate`. */
-export function findNearestStops(timetable, point, maxCount, isCandidate = () => true) {
-  const isIncluded = (stop) => timetable.feed.stops.modeMasks[stop] !== 0 && isCandidate(stop);
-  return findPlatforms(timetable, point, { maxCount, isIncluded });
-}

@@ -40,6 +40,12 @@ export function isTripNamedInRule({ feed, transferRules }, trip) {
   return hasRulesAt(transferRules.from, key) || hasRulesAt(transferRules.to, key);
 }
 
+/** A quick test that rules out most trips: false means that `side` of no rule matches `trip`. */
+export function mayHaveVehicleRules(feed, side, trip) {
+  const hasRulesForAnyTrip = side.index.starts[feed.stops.count] > 0;
+  return hasRulesForAnyTrip || (trip >= 0 && hasRulesAt(side, feed.stops.count + trip));
+}
+
 export function matchesStop(feed, side, rule, stop) {
   return side.stops[rule] === stop || side.stops[rule] === feed.stops.parentIndices[stop];
 }
@@ -50,17 +56,20 @@ function matchesEnd(feed, side, rule, { stop, route, trip }) {
   return side.routes[rule] < 0 || side.routes[rule] === route;
 }
 
+function appendMatchingRules(rules, feed, side, key, end) {
+  if (key < 0) return;
+  const { starts, values } = side.index;
+  for (let index = starts[key]; index < starts[key + 1]; index++) {
+    if (matchesEnd(feed, side, values[index], end)) rules.push(values[index]);
+  }
+}
+
 /** Returns the vehicle rules whose `side` matches `end`. */
 export function listVehicleRules(feed, side, end) {
-  const tripKey = end.trip >= 0 ? feed.stops.count + end.trip : -1;
   const rules = [];
-  for (const key of [tripKey, end.stop, feed.stops.parentIndices[end.stop]]) {
-    if (!hasRulesAt(side, key)) continue;
-    const { starts, values } = side.index;
-    for (const rule of values.subarray(starts[key], starts[key + 1])) {
-      if (matchesEnd(feed, side, rule, end)) rules.push(rule);
-    }
-  }
+  if (end.trip >= 0) appendMatchingRules(rules, feed, side, feed.stops.count + end.trip, end);
+  appendMatchingRules(rules, feed, side, end.stop, end);
+  appendMatchingRules(rules, feed, side, feed.stops.parentIndices[end.stop], end);
   return rules;
 }
 

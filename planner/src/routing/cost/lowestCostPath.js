@@ -3,10 +3,11 @@
 import FlatQueue from 'flatqueue';
 import { LOCAL_GROUP, LOCAL_TRANSFER_WINDOW_SECONDS } from '../../fares/rates.js';
 import { listFirstBoardings } from '../boardings.js';
+import { computeLowerBounds } from '../bounds/lowerBounds.js';
 import { MAX_RIDE_COUNT } from '../limits.js';
-import { computeLowerBounds } from '../lowerBounds.js';
 import { getBoardTime, getCallPosition } from '../network/runTimes.js';
 import { boardFirstRun, expandAlightLabel, expandReadyLabel } from './expandLabels.js';
+import { LabelBags } from './LabelBags.js';
 
 // Costs that round to the same integer tie. The excess over 0.5 covers the bounds' 32-bit floats.
 const ROUNDING_MARGIN = 0.6;
@@ -20,9 +21,9 @@ function comparePaths(first, second) {
   );
 }
 
-function recordPath(search, label) {
+function recordPath(search, { label, stop }) {
   const { departure, rideCount } = label;
-  const arrival = label.arrival + search.space.targetSeconds[label.stop];
+  const arrival = label.arrival + search.space.targetSeconds[stop];
   if (arrival - departure > search.maxDuration) return;
   const cost = Math.round(label.cost + label.rate.exitCost);
   const path = { lastRide: label, departure, arrival, rideCount, cost };
@@ -44,23 +45,23 @@ function searchLabels(corridor, { model, costBounds, maxCost, hasLocalWindow }) 
     timeBounds,
     costBounds,
     queue,
-    alightBags: new Map(),
-    ruledBags: new Map(),
-    seatedBags: new Map(),
-    readyBags: new Map(),
+    alightBags: new LabelBags(model, hasLocalWindow),
+    ruledBags: new LabelBags(model, hasLocalWindow),
+    boardingBags: new LabelBags(model, hasLocalWindow),
+    readyBags: new LabelBags(model, hasLocalWindow),
     bestPath: null,
   };
   for (const boarding of listFirstBoardings(space, window)) boardFirstRun(search, boarding);
 
   while (queue.length > 0 && queue.peekValue() <= search.maxCost) {
-    const label = queue.pop();
-    if (label.isDominated) continue;
-    if (label.isReady) {
-      expandReadyLabel(search, label);
+    const entry = queue.pop();
+    if (entry.bags.isReplacedById[entry.id]) continue;
+    if (entry.bags === search.readyBags) {
+      expandReadyLabel(search, entry);
       continue;
     }
-    recordPath(search, label);
-    if (label.rideCount < MAX_RIDE_COUNT) expandAlightLabel(search, label);
+    recordPath(search, entry);
+    if (entry.label.rideCount < MAX_RIDE_COUNT) expandAlightLabel(search, entry);
   }
   return search.bestPath;
 }
@@ -81,7 +82,7 @@ function exceedsLocalWindow(network, path) {
  */
 export function findLowestCostPath(corridor, model, knownCost) {
   const { network } = corridor.space;
-  const maxCost = knownCost + ROUNDING_MARGIN;
+  const maxCost = Math.min(knownCost + ROUNDING_MARGIN, Number.MAX_SAFE_INTEGER);
   const criterion = {
     name: 'cost',
     model,
@@ -89,7 +90,12 @@ export function findLowestCostPath(corridor, model, knownCost) {
     costPerWalkSecond: 0,
   };
   const maxBound = maxCost + Math.max(...model.maxSavings);
-  const costBounds = computeLowerBounds(corridor.space, criterion, maxBound);
+  const costBounds = computeLowerBounds(
+    corridor.space,
+    criterion,
+    corridor.ridesBeforeLines,
+    maxBound,
+  );
 
   // Without the 35-minute window there are far fewer labels, and no path costs more than with it.
   // So if the best path of that search keeps to the window, it is also the best under the window.

@@ -1,60 +1,120 @@
+import { GrowableArray } from '../../collections/GrowableArray.js';
+import { appendToGroup } from '../../gtfs/columns.js';
 import { getDayOrigin } from '../../gtfs/serviceDays.js';
-import { buildCallColumns } from './callColumns.js';
-import { groupPatterns } from './groupPatterns.js';
+import { generateLines } from './generateLines.js';
 import { indexNetwork } from './indexNetwork.js';
+import { getAccessLevel, getMinSeconds, listLineCalls } from './lineCalls.js';
 import { readOffset } from './runTimes.js';
 
-function createStarts(patterns, getCount) {
-  const starts = new Int32Array(patterns.length + 1);
-  patterns.forEach((pattern, index) => (starts[index + 1] = starts[index] + getCount(pattern)));
-  return starts;
+const COLUMN_TYPES = {
+  // A line's first pattern, and a pattern's first call and first run. Each ends with the total.
+  lineStarts: Int32Array,
+  callStarts: Int32Array,
+  runStarts: Int32Array,
+
+  patternRoutes: Int32Array,
+  patternAccessible: Uint8Array,
+  patternStartTimes: Int32Array,
+  patternEndTimes: Int32Array,
+
+  callPatterns: Int32Array,
+  callLines: Int32Array,
+  callStops: Int32Array,
+  callMeters: Int32Array,
+  callMinSeconds: Int32Array,
+  boardAccess: Uint8Array,
+  alightAccess: Uint8Array,
+
+  runTrips: Int32Array,
+  runDays: Int32Array,
+  runLiveTrips: Int32Array,
+  runStartTimes: Int32Array,
+  // The index for `readOffset` of the run's first call.
+  runBoardStarts: Int32Array,
+  runAlightStarts: Int32Array,
+};
+
+function mapValues(object, getValue) {
+  return Object.fromEntries(Object.entries(object).map(([key, value]) => [key, getValue(value)]));
 }
 
-function buildRunColumns(patterns, runCount) {
-  const columns = {
-    runTrips: new Int32Array(runCount),
-    runDays: new Int32Array(runCount),
-    runLiveTrips: new Int32Array(runCount),
-    runStartTimes: new Int32Array(runCount),
-    runBoardStarts: new Int32Array(runCount),
-    runAlightStarts: new Int32Array(runCount),
-  };
-  let index = 0;
-  for (const { runs } of patterns) {
-    for (const run of runs) {
-      columns.runTrips[index] = run.trip;
-      columns.runDays[index] = run.day;
-      columns.runLiveTrips[index] = run.liveTrip;
-      columns.runStartTimes[index] = run.startTime;
-      columns.runBoardStarts[index] = run.departureStart;
-      columns.runAlightStarts[index] = run.arrivalStart;
-      index++;
-    }
+function appendCalls(columns, accessibility, calls, minSeconds) {
+  calls.forEach(({ stop, meters, canBoard, canAlight }, position) => {
+    columns.callPatterns.push(columns.callStarts.length - 1);
+    columns.callLines.push(columns.lineStarts.length - 1);
+    columns.callStops.push(stop);
+    columns.callMeters.push(meters);
+    columns.callMinSeconds.push(minSeconds[position]);
+    columns.boardAccess.push(getAccessLevel(accessibility, stop, canBoard));
+    columns.alightAccess.push(getAccessLevel(accessibility, stop, canAlight));
+  });
+}
+
+function appendRuns(columns, runs) {
+  for (const run of runs) {
+    columns.runTrips.push(run.trip);
+    columns.runDays.push(run.day);
+    columns.runLiveTrips.push(run.liveTrip);
+    columns.runStartTimes.push(run.startTime);
+    columns.runBoardStarts.push(run.departureStart);
+    columns.runAlightStarts.push(run.arrivalStart);
   }
-  return columns;
+}
+
+function appendLine(columns, { feed, accessibility }, liveOverlay, offsets, line) {
+  const calls = listLineCalls(feed, liveOverlay, line);
+  const minSeconds = getMinSeconds(line, calls.length, offsets);
+  const route =
+    line.stopList >= 0
+      ? feed.stopLists.routeIndices[line.stopList]
+      : liveOverlay.addedRouteIndices[line.runLists[0][0].liveTrip];
+
+  columns.lineStarts.push(columns.callStarts.length);
+  for (const runs of line.runLists) {
+    const lastRun = runs.at(-1);
+    const lastOffset = readOffset(offsets, lastRun.arrivalStart + calls.length - 1);
+    columns.callStarts.push(columns.callStops.length);
+    columns.runStarts.push(columns.runTrips.length);
+    columns.patternRoutes.push(route);
+    columns.patternAccessible.push(lastRun.isAccessible ? 1 : 0);
+    columns.patternStartTimes.push(runs[0].startTime);
+    columns.patternEndTimes.push(lastRun.startTime + lastOffset);
+    appendCalls(columns, accessibility, calls, minSeconds);
+    appendRuns(columns, runs);
+  }
+}
+
+function buildColumns(timetable, liveOverlay, dayIndex, offsets) {
+  const columns = mapValues(COLUMN_TYPES, (ArrayType) => new GrowableArray(ArrayType));
+  for (const line of generateLines(timetable, liveOverlay, dayIndex, offsets)) {
+    appendLine(columns, timetable, liveOverlay, offsets, line);
+  }
+  columns.lineStarts.push(columns.callStarts.length);
+  columns.callStarts.push(columns.callStops.length);
+  columns.runStarts.push(columns.runTrips.length);
+  return mapValues(columns, (column) => column.toArray());
 }
 
 /** Returns `[fromPattern, toPattern]` for each vehicle that continues as another trip. */
-function listContinuations({ continuations }, patterns, callStarts, offsets) {
+function listContinuations({ continuations }, columns) {
+  const { runStarts, runTrips, runDays, patternStartTimes, patternEndTimes } = columns;
+  const linkedTrips = new Set([...continuations.fromTrips, ...continuations.toTrips]);
   const patternsByTrip = new Map();
-  patterns.forEach(({ runs: [{ trip }] }, pattern) => {
-    patternsByTrip.set(trip, [...(patternsByTrip.get(trip) ?? []), pattern]);
-  });
-
-  function getSpan(pattern) {
-    const [{ day, startTime, departureStart, arrivalStart }] = patterns[pattern].runs;
-    const lastPosition = callStarts[pattern + 1] - callStarts[pattern] - 1;
-    const start = startTime + readOffset(offsets, departureStart);
-    return { day, start, end: startTime + readOffset(offsets, arrivalStart + lastPosition) };
+  for (let pattern = 0; pattern < patternStartTimes.length; pattern++) {
+    const trip = runTrips[runStarts[pattern]];
+    if (linkedTrips.has(trip)) appendToGroup(patternsByTrip, trip, pattern);
   }
 
   // The last condition rules out a cycle of trips that take no time.
-  const connects = (from, to) => from.day === to.day && from.end <= to.start && from.start < to.end;
+  const canStaySeated = (from, to) =>
+    runDays[runStarts[from]] === runDays[runStarts[to]] &&
+    patternEndTimes[from] <= patternStartTimes[to] &&
+    patternStartTimes[from] < patternEndTimes[to];
   const pairs = [];
   for (let row = 0; row < continuations.count; row++) {
     for (const from of patternsByTrip.get(continuations.fromTrips[row]) ?? []) {
       for (const to of patternsByTrip.get(continuations.toTrips[row]) ?? []) {
-        if (connects(getSpan(from), getSpan(to))) pairs.push([from, to]);
+        if (canStaySeated(from, to)) pairs.push([from, to]);
       }
     }
   }
@@ -67,34 +127,14 @@ function listContinuations({ continuations }, patterns, callStarts, offsets) {
  */
 export function buildNetwork(timetable, liveOverlay, dayIndex) {
   const { feed } = timetable;
-  const liveOffsets = liveOverlay?.times ?? new Int32Array(0);
+  const liveOffsets = liveOverlay?.timeOffsets ?? new Int32Array(0);
   const offsets = { plannedOffsets: feed.timeOffsets, liveOffsets };
-  const patterns = groupPatterns(timetable, liveOverlay, dayIndex, offsets);
-
-  function getCallCount({ stopList, runs: [{ liveTrip }] }) {
-    return stopList >= 0
-      ? feed.stopLists.callStarts[stopList + 1] - feed.stopLists.callStarts[stopList]
-      : liveOverlay.callStarts[liveTrip + 1] - liveOverlay.callStarts[liveTrip];
-  }
-
-  function getRoute({ stopList, runs: [{ liveTrip }] }) {
-    return stopList >= 0
-      ? feed.stopLists.routeIndices[stopList]
-      : liveOverlay.addedRouteIndices[liveTrip];
-  }
-
-  const callStarts = createStarts(patterns, getCallCount);
-  const runStarts = createStarts(patterns, ({ runs }) => runs.length);
+  const columns = buildColumns(timetable, liveOverlay, dayIndex, offsets);
   return indexNetwork(timetable, {
     sign: 1,
     origin: getDayOrigin(feed, dayIndex),
+    continuations: listContinuations(feed, columns),
     ...offsets,
-    callStarts,
-    runStarts,
-    patternRoutes: Int32Array.from(patterns, getRoute),
-    patternAccessible: Uint8Array.from(patterns, ({ runs }) => runs[0].isAccessible),
-    continuations: listContinuations(feed, patterns, callStarts, offsets),
-    ...buildCallColumns({ timetable, liveOverlay, offsets }, patterns, callStarts),
-    ...buildRunColumns(patterns, runStarts[patterns.length]),
+    ...columns,
   });
 }

@@ -8,7 +8,7 @@ const DAY_OFFSETS = [-3, -2, -1, 0, 1, 2];
 /** Lists the runs around service day `dayIndex`, with the expected times of `liveOverlay`. */
 export function createRunCollector({ feed, accessibility }, liveOverlay, dayIndex) {
   const { trips, stopLists, timeOffsets } = feed;
-  const getDayShift = (day) => getDayOrigin(feed, day) - getDayOrigin(feed, dayIndex);
+  const getDayShift = (day) => (getDayOrigin(feed, day) - getDayOrigin(feed, dayIndex)) | 0;
   const days = DAY_OFFSETS.map((offset) => dayIndex + offset)
     .filter((day) => day >= 0 && day < feed.dayCount)
     .map((day) => ({
@@ -47,7 +47,7 @@ export function createRunCollector({ feed, accessibility }, liveOverlay, dayInde
       day,
       liveTrip,
       isAccessible: liveOverlay.accessible[liveTrip] === 1,
-      startTime: getDayShift(day),
+      startTime: getDayShift(day) + liveOverlay.startTimes[liveTrip],
       arrivalStart,
       departureStart: arrivalStart + liveOverlay.stopIndices.length,
     };
@@ -56,10 +56,11 @@ export function createRunCollector({ feed, accessibility }, liveOverlay, dayInde
   function listRuns(stopList) {
     const lastPosition = stopLists.callStarts[stopList + 1] - stopLists.callStarts[stopList] - 1;
     const endTrip = stopLists.tripStarts[stopList + 1];
+    const { serviceIndices } = trips;
     const runs = [];
     for (const { day, shift, isRunning, liveTripsByTrip } of days) {
       for (let trip = stopLists.tripStarts[stopList]; trip < endTrip; trip++) {
-        if (!isRunning[trips.serviceIndices[trip]]) continue;
+        if (!isRunning[serviceIndices[trip]]) continue;
         const startTime = shift + trips.startTimes[trip];
         const endTime = startTime + timeOffsets[trips.arrivalStarts[trip] + lastPosition];
         if (endTime < -HORIZON_SECONDS || startTime > SECONDS_PER_DAY + HORIZON_SECONDS) continue;

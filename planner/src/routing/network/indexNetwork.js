@@ -1,5 +1,5 @@
 import { groupByKey } from '../../collections/groupByKey.js';
-import { listVehicleRules } from '../../timetable/transferRules.js';
+import { listVehicleRules, mayHaveVehicleRules } from '../../timetable/transferRules.js';
 
 /** Describes `call` as the end of a change. A trip that a rule names is alone in its pattern. */
 export function getCallEnd(network, call) {
@@ -11,25 +11,37 @@ export function getCallEnd(network, call) {
   };
 }
 
-function groupCallsByStop(stopCount, callStops, access) {
+/** Lists each stop's calls that are open under `access`. A line's first pattern stands for it. */
+function groupCallsByStop(stopCount, { lineStarts, callStarts, callStops }, access) {
   return groupByKey(stopCount, (visit) => {
-    for (let call = 0; call < callStops.length; call++) {
-      if (access[call]) visit(callStops[call], call);
+    for (const pattern of lineStarts.subarray(0, -1)) {
+      for (let call = callStarts[pattern]; call < callStarts[pattern + 1]; call++) {
+        if (access[call]) visit(callStops[call], call);
+      }
     }
   });
 }
 
-function markCallsWithRules({ feed, footpaths }, columns, ruleSide, adjacency) {
-  const isRuledStop = new Uint8Array(feed.stops.count);
-  adjacency.footpaths.forEach((footpath, edge) => {
-    if (footpaths.hasVehicleRules[footpath]) isRuledStop[adjacency.stops[edge]] = 1;
-  });
-  const callHasRules = new Uint8Array(columns.callStops.length);
-  columns.callStops.forEach((stop, call) => {
-    if (!isRuledStop[stop]) return;
-    callHasRules[call] = listVehicleRules(feed, ruleSide, getCallEnd(columns, call)).length > 0;
-  });
-  return callHasRules;
+function groupPairs(keyCount, pairs) {
+  return groupByKey(keyCount, (visit) => pairs.forEach(([key, value]) => visit(key, value)));
+}
+
+function listLineContinuations({ continuations, callLines, callStarts }) {
+  const pairs = continuations.map((pair) => pair.map((pattern) => callLines[callStarts[pattern]]));
+  return [...new Map(pairs.map((pair) => [pair.join(), pair])).values()];
+}
+
+function markCallsWithRules(feed, network) {
+  const { alightRuleSide, callStarts, callStops, callHasRules, runTrips, runStarts } = network;
+  for (let pattern = 0; pattern < network.patternCount; pattern++) {
+    const trip = runTrips[runStarts[pattern]];
+    const route = network.patternRoutes[pattern];
+    if (!mayHaveVehicleRules(feed, alightRuleSide, trip)) continue;
+    for (let call = callStarts[pattern]; call < callStarts[pattern + 1]; call++) {
+      const rules = listVehicleRules(feed, alightRuleSide, { stop: callStops[call], route, trip });
+      if (rules.length > 0) callHasRules[call] = 1;
+    }
+  }
 }
 
 /** Completes `columns` with their indexes. One literal gives every network the same hidden class. */
@@ -38,13 +50,21 @@ export function indexNetwork(timetable, columns) {
   const isForward = columns.sign > 0;
   const stopCount = feed.stops.count;
   const patternCount = columns.patternRoutes.length;
-  const alightRuleSide = isForward ? transferRules.from : transferRules.to;
-  const edgesIn = isForward ? footpaths.incoming : footpaths.outgoing;
-  return {
+  const lineCount = columns.lineStarts.length - 1;
+  const lineContinuations = listLineContinuations(columns);
+  const network = {
     sign: columns.sign,
     origin: columns.origin,
     plannedOffsets: columns.plannedOffsets,
     liveOffsets: columns.liveOffsets,
+
+    lineCount,
+    lineStarts: columns.lineStarts,
+    nextLines: groupPairs(lineCount, lineContinuations),
+    previousLines: groupPairs(
+      lineCount,
+      lineContinuations.map((pair) => pair.toReversed()),
+    ),
 
     patternCount,
     patternRoutes: columns.patternRoutes,
@@ -52,20 +72,18 @@ export function indexNetwork(timetable, columns) {
     callStarts: columns.callStarts,
     runStarts: columns.runStarts,
     continuations: columns.continuations,
-    nextPatterns: groupByKey(patternCount, (visit) =>
-      columns.continuations.forEach(([from, to]) => visit(from, to)),
-    ),
-    previousPatterns: groupByKey(patternCount, (visit) =>
-      columns.continuations.forEach(([from, to]) => visit(to, from)),
-    ),
+    nextPatterns: groupPairs(patternCount, columns.continuations),
+    patternStartTimes: columns.patternStartTimes,
+    patternEndTimes: columns.patternEndTimes,
 
     callPatterns: columns.callPatterns,
+    callLines: columns.callLines,
     callStops: columns.callStops,
     callMeters: columns.callMeters,
     callMinSeconds: columns.callMinSeconds,
     boardAccess: columns.boardAccess,
     alightAccess: columns.alightAccess,
-    callHasRules: markCallsWithRules(timetable, columns, alightRuleSide, edgesIn),
+    callHasRules: new Uint8Array(columns.callStops.length),
 
     runTrips: columns.runTrips,
     runDays: columns.runDays,
@@ -75,11 +93,13 @@ export function indexNetwork(timetable, columns) {
     runAlightStarts: columns.runAlightStarts,
 
     stopCount,
-    boardCallsByStop: groupCallsByStop(stopCount, columns.callStops, columns.boardAccess),
-    alightCallsByStop: groupCallsByStop(stopCount, columns.callStops, columns.alightAccess),
+    boardCallsByStop: groupCallsByStop(stopCount, columns, columns.boardAccess),
+    alightCallsByStop: groupCallsByStop(stopCount, columns, columns.alightAccess),
     edgesOut: isForward ? footpaths.outgoing : footpaths.incoming,
-    edgesIn,
-    alightRuleSide,
+    edgesIn: isForward ? footpaths.incoming : footpaths.outgoing,
+    alightRuleSide: isForward ? transferRules.from : transferRules.to,
     boardRuleSide: isForward ? transferRules.to : transferRules.from,
   };
+  markCallsWithRules(feed, network);
+  return network;
 }

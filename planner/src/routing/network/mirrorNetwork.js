@@ -1,12 +1,14 @@
 import { indexNetwork } from './indexNetwork.js';
 
-function mirrorStarts(starts) {
-  const total = starts[starts.length - 1];
-  return starts.map((start) => total - start).reverse();
+/** Returns `total - value` for each of `values`, in reverse order. */
+function mirrorValues(values, total) {
+  const mirrored = values.slice().reverse();
+  for (let index = 0; index < mirrored.length; index++) mirrored[index] = total - mirrored[index];
+  return mirrored;
 }
 
-function mirrorRunningSums(sums) {
-  return sums.map((sum) => -sum).reverse();
+function mirrorStarts(starts) {
+  return mirrorValues(starts, starts.at(-1));
 }
 
 /** Points each run's offset index at its last call, from where a mirrored network counts down. */
@@ -32,21 +34,25 @@ export function mirrorNetwork(timetable, network) {
     origin: network.origin,
     plannedOffsets: network.plannedOffsets,
     liveOffsets: network.liveOffsets,
+    lineStarts: mirrorStarts(network.lineStarts),
     callStarts: mirrorStarts(network.callStarts),
     runStarts: mirrorStarts(network.runStarts),
-    patternRoutes: network.patternRoutes.toReversed(),
-    patternAccessible: network.patternAccessible.toReversed(),
+    patternRoutes: network.patternRoutes.slice().reverse(),
+    patternAccessible: network.patternAccessible.slice().reverse(),
+    patternStartTimes: mirrorValues(network.patternEndTimes, 0),
+    patternEndTimes: mirrorValues(network.patternStartTimes, 0),
     continuations: network.continuations.map((pair) => pair.map(mirrorPattern).reverse()),
-    callPatterns: network.callPatterns.map(mirrorPattern).reverse(),
-    callStops: network.callStops.toReversed(),
-    callMeters: mirrorRunningSums(network.callMeters),
-    callMinSeconds: mirrorRunningSums(network.callMinSeconds),
-    boardAccess: network.alightAccess.toReversed(),
-    alightAccess: network.boardAccess.toReversed(),
-    runTrips: network.runTrips.toReversed(),
-    runDays: network.runDays.toReversed(),
-    runLiveTrips: network.runLiveTrips.toReversed(),
-    runStartTimes: network.runStartTimes.toReversed(),
+    callPatterns: mirrorValues(network.callPatterns, network.patternCount - 1),
+    callLines: mirrorValues(network.callLines, network.lineCount - 1),
+    callStops: network.callStops.slice().reverse(),
+    callMeters: mirrorValues(network.callMeters, 0),
+    callMinSeconds: mirrorValues(network.callMinSeconds, 0),
+    boardAccess: network.alightAccess.slice().reverse(),
+    alightAccess: network.boardAccess.slice().reverse(),
+    runTrips: network.runTrips.slice().reverse(),
+    runDays: network.runDays.slice().reverse(),
+    runLiveTrips: network.runLiveTrips.slice().reverse(),
+    runStartTimes: network.runStartTimes.slice().reverse(),
     runBoardStarts: mirrorOffsetStarts(network, network.runAlightStarts),
     runAlightStarts: mirrorOffsetStarts(network, network.runBoardStarts),
   });

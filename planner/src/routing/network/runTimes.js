@@ -1,5 +1,6 @@
 // A run is one trip on one service day. Times are seconds after `network.origin`, negated in a
 // mirrored network, where "board" reads the trip's arrival and "alight" its departure.
+// Math.imul keeps them integers for V8: `-1 * 0` is the floating-point value -0.
 
 export const NO_RUN = -1;
 
@@ -12,18 +13,29 @@ export function readOffset({ plannedOffsets, liveOffsets }, index) {
 
 export function getBoardTime(network, run, position) {
   const { sign } = network;
-  const offset = readOffset(network, network.runBoardStarts[run] + sign * position);
-  return (sign * (network.runStartTimes[run] + offset)) | 0;
+  const offset = readOffset(network, network.runBoardStarts[run] + Math.imul(sign, position));
+  return Math.imul(sign, network.runStartTimes[run] + offset);
 }
 
 export function getAlightTime(network, run, position) {
   const { sign } = network;
-  const offset = readOffset(network, network.runAlightStarts[run] + sign * position);
-  return (sign * (network.runStartTimes[run] + offset)) | 0;
+  const offset = readOffset(network, network.runAlightStarts[run] + Math.imul(sign, position));
+  return Math.imul(sign, network.runStartTimes[run] + offset);
 }
 
 export function getCallPosition(network, call) {
   return call - network.callStarts[network.callPatterns[call]];
+}
+
+function bisectRuns(network, firstRun, endRun, position, time) {
+  let low = firstRun;
+  let high = endRun;
+  while (low < high) {
+    const middle = (low + high) >> 1;
+    if (getBoardTime(network, middle, position) < time) low = middle + 1;
+    else high = middle;
+  }
+  return low;
 }
 
 /** Returns the first run that can be boarded at `call` at or after `time`, or NO_RUN. */
@@ -31,12 +43,17 @@ export function findFirstRun(network, call, time) {
   const pattern = network.callPatterns[call];
   const position = call - network.callStarts[pattern];
   const endRun = network.runStarts[pattern + 1];
-  let low = network.runStarts[pattern];
-  let high = endRun;
-  while (low < high) {
-    const middle = (low + high) >> 1;
-    if (getBoardTime(network, middle, position) < time) low = middle + 1;
-    else high = middle;
-  }
-  return low < endRun ? low : NO_RUN;
+  const run = bisectRuns(network, network.runStarts[pattern], endRun, position, time);
+  return run < endRun ? run : NO_RUN;
+}
+
+/** Like `findFirstRun`, but steps from `hintRun`, and returns the pattern's end for no run. */
+export function seekFirstRun(network, pattern, position, time, hintRun) {
+  const firstRun = network.runStarts[pattern];
+  const endRun = network.runStarts[pattern + 1];
+  if (hintRun === NO_RUN) return bisectRuns(network, firstRun, endRun, position, time);
+  let run = hintRun;
+  while (run > firstRun && getBoardTime(network, run - 1, position) >= time) run--;
+  while (run < endRun && getBoardTime(network, run, position) < time) run++;
+  return run;
 }

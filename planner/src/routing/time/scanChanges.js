@@ -1,19 +1,26 @@
 // The second half of a RAPTOR round: change from every ride to the platforms around its last stop.
 import { getEdgeChangeSeconds, listBoardCalls, listEdgeRules } from '../boardings.js';
+import { getRideOffset } from '../bounds/lowerBounds.js';
 import { RIDE_SLOTS, UNREACHED } from '../limits.js';
 import { findFirstRun, getBoardTime, getCallPosition, NO_RUN } from '../network/runTimes.js';
 import { lowerTimes } from './scanState.js';
 
 /** Returns the time from which boarding at `stop` in the next round can improve nothing. */
-function getBoardingLimit({ bestReadyTimes, arrivalLimits, timeBounds, round }, stop) {
-  const remaining = timeBounds === null ? 0 : timeBounds.beforeBoarding[stop];
+function getBoardingLimit({ network, bestReadyTimes, arrivalLimits, timeBounds, round }, stop) {
+  const rideOffset = getRideOffset(network, round + 1);
+  const remaining = timeBounds === null ? 0 : timeBounds.boarding.byRide[rideOffset + stop];
   return Math.min(bestReadyTimes[stop * RIDE_SLOTS + round], arrivalLimits[round + 1] - remaining);
 }
 
 function markReady(scan, stop, time, rideIndex) {
-  if (time >= getBoardingLimit(scan, stop)) return;
+  if (time >= scan.bestReadyTimes[stop * RIDE_SLOTS + scan.round]) return;
+  const limit = getBoardingLimit(scan, stop);
+  if (time >= limit) return;
   lowerTimes(scan.bestReadyTimes, stop * RIDE_SLOTS, scan.round, time);
-  if (scan.readyTimes[stop] === UNREACHED) scan.readyStops.push(stop);
+  if (scan.readyTimes[stop] === UNREACHED) {
+    scan.readyStops.push(stop);
+    scan.readyLimits[stop] = limit;
+  }
   scan.readyTimes[stop] = time;
   scan.readyRideIndices[stop] = rideIndex;
 }
@@ -31,7 +38,7 @@ function addRuledBoardings(scan, ride, edge, rules) {
     return getBoardTime(network, run, getCallPosition(network, call)) < limit ? run : NO_RUN;
   }
 
-  for (const call of listBoardCalls(space, stop)) {
+  for (const call of listBoardCalls(space, stop, ride.arrival, limit)) {
     if (findUsefulRun(call, ride.arrival) === NO_RUN) continue;
     const run = findUsefulRun(call, ride.arrival + getEdgeChangeSeconds(space, rules, edge, call));
     if (run !== NO_RUN) scan.ruledBoardings.push({ previous: ride, run, call });

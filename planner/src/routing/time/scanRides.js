@@ -1,17 +1,13 @@
 // The first half of a RAPTOR round: ride every vehicle that the previous round made reachable.
 import { listNextPatterns } from '../boardings.js';
 import { RIDE_SLOTS, UNREACHED } from '../limits.js';
-import { findFirstRun, getAlightTime, getBoardTime, NO_RUN } from '../network/runTimes.js';
+import { getAlightTime, getBoardTime, seekFirstRun } from '../network/runTimes.js';
 import { canImproveTarget, lowerTimes } from './scanState.js';
 
-function isUsefulArrival(scan, call, arrival) {
-  const { network } = scan;
-  const stop = network.callStops[call];
-  // A transfer rule can make a later arrival better than an earlier one at the same stop.
-  const isEarliest = arrival < scan.bestArrivals[stop * RIDE_SLOTS + scan.round];
-  if (!isEarliest && !network.callHasRules[call]) return false;
+function canAlight(scan, call, arrival) {
+  const { alightAccess, callStops } = scan.network;
   return (
-    network.alightAccess[call] >= scan.space.minAccess && canImproveTarget(scan, stop, arrival)
+    alightAccess[call] >= scan.space.minAccess && canImproveTarget(scan, callStops[call], arrival)
   );
 }
 
@@ -31,7 +27,6 @@ function recordRide(scan, ride) {
 function rideContinuations(scan, previous, run, boardCall, staySeated) {
   const { network } = scan;
   const pattern = network.callPatterns[boardCall];
-  if (network.nextPatterns.starts[pattern] === network.nextPatterns.starts[pattern + 1]) return;
   const alightCall = network.callStarts[pattern + 1] - 1;
   const arrival = getAlightTime(network, run, alightCall - network.callStarts[pattern]);
   if (arrival >= scan.arrivalLimits[scan.round]) return;
@@ -44,87 +39,100 @@ function rideContinuations(scan, previous, run, boardCall, staySeated) {
   }
 }
 
-/** Rides one given run from `boardCall` to its end. */
-export function rideRun(scan, previous, run, boardCall, staySeated) {
-  const { network } = scan;
-  const pattern = network.callPatterns[boardCall];
-  const firstCall = network.callStarts[pattern];
-  for (let call = boardCall + 1; call < network.callStarts[pattern + 1]; call++) {
+/** Records the useful arrivals of `run` at the calls after `boardCall`, up to `lastCall`. */
+function rideSection(scan, previous, run, boardCall, lastCall, staySeated) {
+  const { network, bestArrivals, round } = scan;
+  const { callStops, callHasRules } = network;
+  const firstCall = network.callStarts[network.callPatterns[boardCall]];
+  for (let call = boardCall + 1; call <= lastCall; call++) {
     const arrival = getAlightTime(network, run, call - firstCall);
-    if (isUsefulArrival(scan, call, arrival)) {
+    const isEarliest = arrival < bestArrivals[callStops[call] * RIDE_SLOTS + round];
+    // A transfer rule can make a later arrival better than an earlier one at the same stop.
+    if ((isEarliest || callHasRules[call]) && canAlight(scan, call, arrival)) {
       recordRide(scan, { previous, run, boardCall, alightCall: call, arrival, staySeated });
     }
   }
-  rideContinuations(scan, previous, run, boardCall, staySeated);
+}
+
+/** Rides `run` from `boardCall` to its end, and on into the trips that its vehicle continues as. */
+export function rideRun(scan, previous, run, boardCall, staySeated) {
+  const { callStarts, callPatterns, nextPatterns } = scan.network;
+  const pattern = callPatterns[boardCall];
+  rideSection(scan, previous, run, boardCall, callStarts[pattern + 1] - 1, staySeated);
+  if (nextPatterns.starts[pattern] < nextPatterns.starts[pattern + 1]) {
+    rideContinuations(scan, previous, run, boardCall, staySeated);
+  }
 }
 
 /** Rides `pattern` from `startCall`, moving to an earlier run wherever one can be caught. */
 function scanPattern(scan, pattern, startCall) {
-  const { network, readyTimes } = scan;
+  const { network, readyTimes, readyLimits, runHints } = scan;
   const { callStops, boardAccess } = network;
-  const { minAccess } = scan.space;
   const firstCall = network.callStarts[pattern];
-  const endCall = network.callStarts[pattern + 1];
-  const firstRun = network.runStarts[pattern];
-  let run = NO_RUN;
+  const lastCall = network.callStarts[pattern + 1] - 1;
+  const endRun = network.runStarts[pattern + 1];
+  let run = endRun;
   let boardCall = startCall;
   let previous = null;
 
-  for (let call = startCall; call < endCall; call++) {
-    const position = call - firstCall;
-    if (run !== NO_RUN) {
-      const arrival = getAlightTime(network, run, position);
-      if (isUsefulArrival(scan, call, arrival)) {
-        recordRide(scan, {
-          previous,
-          run,
-          boardCall,
-          alightCall: call,
-          arrival,
-          staySeated: false,
-        });
-      }
-    }
+  for (let call = startCall; call < lastCall; call++) {
+    const stop = callStops[call];
+    if (readyTimes[stop] === UNREACHED || boardAccess[call] < scan.space.minAccess) continue;
+    const firstRun = seekFirstRun(
+      network,
+      pattern,
+      call - firstCall,
+      readyTimes[stop],
+      runHints[pattern],
+    );
+    runHints[pattern] = firstRun;
+    if (firstRun >= run || getBoardTime(network, firstRun, call - firstCall) >= readyLimits[stop])
+      continue;
 
-    const readyTime = readyTimes[callStops[call]];
-    if (readyTime === UNREACHED || boardAccess[call] < minAccess) continue;
-    let earliestRun = run === NO_RUN ? findFirstRun(network, call, readyTime) : run;
-    while (
-      earliestRun > firstRun &&
-      getBoardTime(network, earliestRun - 1, position) >= readyTime
-    ) {
-      earliestRun--;
-    }
-    if (earliestRun !== run) {
-      run = earliestRun;
-      boardCall = call;
-      previous = scan.previousRides[scan.readyRideIndices[callStops[call]]];
-    }
+    if (run < endRun) rideSection(scan, previous, run, boardCall, call, false);
+    run = firstRun;
+    boardCall = call;
+    previous = scan.previousRides[scan.readyRideIndices[stop]];
   }
-  if (run !== NO_RUN) rideContinuations(scan, previous, run, boardCall, false);
+  if (run < endRun) rideRun(scan, previous, run, boardCall, false);
 }
 
-/** Returns the patterns through the ready stops, and notes each one's first such call. */
-function collectPatterns({ network, space, readyStops, firstReadyCalls }) {
+function scanLine(scan, line) {
+  const { lineStarts, callStarts, patternStartTimes, patternEndTimes } = scan.network;
+  const { usablePatterns } = scan.space;
+  const position = scan.firstReadyCalls[line] - callStarts[lineStarts[line]];
+  const readyTime = scan.lineReadyTimes[line];
+  const readyLimit = scan.lineReadyLimits[line];
+  for (let pattern = lineStarts[line]; pattern < lineStarts[line + 1]; pattern++) {
+    if (patternEndTimes[pattern] < readyTime || patternStartTimes[pattern] >= readyLimit) continue;
+    if (usablePatterns[pattern]) scanPattern(scan, pattern, callStarts[pattern] + position);
+  }
+  scan.firstReadyCalls[line] = UNREACHED;
+  scan.lineReadyTimes[line] = UNREACHED;
+  scan.lineReadyLimits[line] = -UNREACHED;
+}
+
+/** Returns the lines through the ready stops, and notes where and when each can be boarded. */
+function collectLines(scan) {
+  const { network, readyStops, readyTimes, readyLimits } = scan;
+  const { firstReadyCalls, lineReadyTimes, lineReadyLimits } = scan;
   const { starts, values: calls } = network.boardCallsByStop;
-  const patterns = [];
+  const lines = [];
   for (const stop of readyStops) {
     for (let index = starts[stop]; index < starts[stop + 1]; index++) {
       const call = calls[index];
-      const pattern = network.callPatterns[call];
-      if (call >= firstReadyCalls[pattern] || !space.usablePatterns[pattern]) continue;
-      if (firstReadyCalls[pattern] === UNREACHED) patterns.push(pattern);
-      firstReadyCalls[pattern] = call;
+      const line = network.callLines[call];
+      if (firstReadyCalls[line] === UNREACHED) lines.push(line);
+      if (call < firstReadyCalls[line]) firstReadyCalls[line] = call;
+      if (readyTimes[stop] < lineReadyTimes[line]) lineReadyTimes[line] = readyTimes[stop];
+      if (readyLimits[stop] > lineReadyLimits[line]) lineReadyLimits[line] = readyLimits[stop];
     }
   }
-  return patterns;
+  return lines;
 }
 
 export function scanRides(scan) {
-  for (const pattern of collectPatterns(scan)) {
-    scanPattern(scan, pattern, scan.firstReadyCalls[pattern]);
-    scan.firstReadyCalls[pattern] = UNREACHED;
-  }
+  for (const line of collectLines(scan)) scanLine(scan, line);
   for (const { previous, run, call } of scan.ruledBoardings)
     rideRun(scan, previous, run, call, false);
   for (const stop of scan.readyStops) scan.readyTimes[stop] = UNREACHED;

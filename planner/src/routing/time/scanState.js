@@ -1,11 +1,13 @@
 // A ride is `{ previous, run, boardCall, alightCall, arrival, staySeated }`, linked back to the
 // first ride. A path is `{ lastRide, departure, arrival, rideCount }`, from door to door.
+import { getRideOffset } from '../bounds/lowerBounds.js';
 import { MAX_RIDE_COUNT, RIDE_SLOTS, UNREACHED } from '../limits.js';
+import { NO_RUN } from '../network/runTimes.js';
 import { getScratchArray } from '../scratchArrays.js';
 
 /** `timeBounds` are lower bounds on the remaining travel time, or null. */
 export function createScan(space, timeBounds) {
-  const { stopCount, patternCount } = space.network;
+  const { stopCount, patternCount, lineCount } = space.network;
   const createTimes = (name, length) => getScratchArray(name, Int32Array, length, UNREACHED);
   return {
     space,
@@ -17,6 +19,8 @@ export function createScan(space, timeBounds) {
     // By stop and ride count. They persist across the departure times of a range.
     bestArrivals: createTimes('bestArrivals', stopCount * RIDE_SLOTS),
     bestReadyTimes: createTimes('bestReadyTimes', stopCount * RIDE_SLOTS),
+    // By pattern: the run that was last looked up. The next look-up is rarely far from it.
+    runHints: getScratchArray('runHints', Int32Array, patternCount, NO_RUN),
     // By pattern: the fewest rides with which a traveller stayed seated into it.
     seatedRounds: createTimes('seatedRounds', patternCount),
     // The rides of this round that improved a stop, and each stop's index among them.
@@ -24,13 +28,17 @@ export function createScan(space, timeBounds) {
     rideIndices: getScratchArray('rideIndices', Int32Array, stopCount, -1),
     // The rides of this round that end at a call with transfer rules, by that call.
     ruledRides: new Map(),
-    // Where this round can board: from when, and after which of `previousRides`.
+    // Where this round can board: from when, until when, and after which of `previousRides`.
     previousRides: [],
     readyStops: [],
     readyTimes: createTimes('readyTimes', stopCount),
-    readyRideIndices: getScratchArray('readyRideIndices', Int32Array, stopCount, -1),
+    readyLimits: getScratchArray('readyLimits', Int32Array, stopCount),
+    readyRideIndices: getScratchArray('readyRideIndices', Int32Array, stopCount),
     ruledBoardings: [],
-    firstReadyCalls: createTimes('firstReadyCalls', patternCount),
+    // By line: the first call at which this round can board it, from when and until when.
+    firstReadyCalls: createTimes('firstReadyCalls', lineCount),
+    lineReadyTimes: createTimes('lineReadyTimes', lineCount),
+    lineReadyLimits: getScratchArray('lineReadyLimits', Int32Array, lineCount, -UNREACHED),
   };
 }
 
@@ -41,12 +49,14 @@ export function lowerTimes(times, offset, round, time) {
 }
 
 /** Tells whether alighting at `stop` at `arrival` could still improve on a known path. */
-export function canImproveTarget({ timeBounds, arrivalLimits, round }, stop, arrival) {
+export function canImproveTarget({ network, timeBounds, arrivalLimits, round }, stop, arrival) {
   if (arrival >= arrivalLimits[round]) return false;
   if (timeBounds === null) return true;
-  for (let rideCount = MAX_RIDE_COUNT; rideCount >= round; rideCount--) {
-    const remaining = timeBounds.byRidesLeft[stop * RIDE_SLOTS + rideCount - round];
-    if (arrival + remaining < arrivalLimits[rideCount]) return true;
+  for (let ridesLeft = MAX_RIDE_COUNT - round; ridesLeft >= 0; ridesLeft--) {
+    const rideOffset = getRideOffset(network, MAX_RIDE_COUNT - ridesLeft);
+    const earliestArrival = arrival + timeBounds.alighting.byRide[rideOffset + stop];
+    if (earliestArrival < arrivalLimits[round + ridesLeft]) return true;
+    if (earliestArrival >= arrivalLimits[round]) break;
   }
   return false;
 }

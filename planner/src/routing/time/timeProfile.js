@@ -1,38 +1,48 @@
 import { findLowerBound } from '../../collections/binarySearch.js';
 import { createRate } from '../../fares/rates.js';
+import { isPatternUsable } from '../boardings.js';
+import { countRidesBeforeLines } from '../bounds/lineReach.js';
+import { computeLowerBounds } from '../bounds/lowerBounds.js';
 import {
   FIRST_JOURNEY_LOOKAHEAD_SECONDS,
   getMaxDuration,
+  MAX_RIDE_COUNT,
   MIN_CONNECTION_COUNT,
   THIN_SERVICE_WINDOW_SECONDS,
   WINDOW_SECONDS,
 } from '../limits.js';
-import { computeLowerBounds } from '../lowerBounds.js';
 import { getAlightTime, getBoardTime } from '../network/runTimes.js';
 import { findEarliestArrivals, findPathsInRange } from './raptor.js';
 
 // For the time bounds, a call's "distance" is its least running time, and one unit costs one second.
 const TIME_RATES = [createRate({ costPerMeter: 1 })];
 
-/** Returns `space` without the patterns that have no run under way between `start` and `end`. */
-function restrictToPeriod(space, start, end) {
+function hasRunInPeriod(space, pattern, start, end) {
+  if (!isPatternUsable(space, pattern, start, end)) return false;
   const { network } = space;
-  const usablePatterns = space.usablePatterns.map((isUsable, pattern) => {
-    if (!isUsable) return 0;
-    const lastPosition = network.callStarts[pattern + 1] - network.callStarts[pattern] - 1;
-    const endRun = network.runStarts[pattern + 1];
-    const endsBeforeStart = (run) => getAlightTime(network, run, lastPosition) < start;
-    const run = findLowerBound(network.runStarts[pattern], endRun, endsBeforeStart);
-    return run < endRun && getBoardTime(network, run, 0) <= end ? 1 : 0;
-  });
-  return { ...space, usablePatterns };
+  const lastPosition = network.callStarts[pattern + 1] - network.callStarts[pattern] - 1;
+  const endRun = network.runStarts[pattern + 1];
+  const endsBeforeStart = (run) => getAlightTime(network, run, lastPosition) < start;
+  const run = findLowerBound(network.runStarts[pattern], endRun, endsBeforeStart);
+  return run < endRun && getBoardTime(network, run, 0) <= end;
 }
 
-function computeTimeBounds(space, maxDuration) {
+/** Marks the lines with no run under way from `start` to `end` as out of reach. */
+function excludeIdleLines(space, ridesBeforeLines, start, end) {
+  const { lineStarts } = space.network;
+  return ridesBeforeLines.map((rideCount, line) => {
+    for (let pattern = lineStarts[line]; pattern < lineStarts[line + 1]; pattern++) {
+      if (hasRunInPeriod(space, pattern, start, end)) return rideCount;
+    }
+    return MAX_RIDE_COUNT;
+  });
+}
+
+function computeTimeBounds(space, ridesBeforeLines) {
   const model = { groupCount: 1, ratesByRoute: space.timetable.feed.routes.map(() => TIME_RATES) };
   const callDistances = space.network.callMinSeconds;
   const criterion = { name: 'time', model, callDistances, costPerWalkSecond: 1 };
-  return computeLowerBounds(space, criterion, maxDuration);
+  return computeLowerBounds(space, criterion, ridesBeforeLines, Infinity);
 }
 
 function getMaxDurationOf(paths) {
@@ -53,8 +63,19 @@ function getLookahead({ startTime }) {
 }
 
 /** Returns a path with the earliest arrival, or undefined when none leaves within 24 hours. */
-export function findFirstPath(space) {
-  return findEarliestArrivals(space, getLookahead(space)).at(-1);
+export function findFirstPath(space, options) {
+  return findEarliestArrivals(space, getLookahead(space), options).at(-1);
+}
+
+/** Tries an arrival limit that most journeys meet first, since a limit prunes most of the scan. */
+function findFirstPathWithBounds(space, timeBounds) {
+  const getMinDuration = ([stop, walk]) => walk.seconds + timeBounds.boarding.bySlot[stop];
+  const minDuration = Math.min(...[...space.sourceWalks].map(getMinDuration));
+  if (minDuration === Infinity) return undefined;
+  const latestArrival = space.startTime + WINDOW_SECONDS + getMaxDuration(minDuration);
+  return (
+    findFirstPath(space, { timeBounds, latestArrival }) ?? findFirstPath(space, { timeBounds })
+  );
 }
 
 /** Returns the departure window and its paths, given `firstPath`, which arrives earliest. */
@@ -88,21 +109,30 @@ function searchWindow(space, firstPath, timeBounds) {
 /**
  * Finds the paths that are best in time and transfers. Returns null when there are none, else
  * `{ paths, nextPaths, corridor }`. `nextPaths` are the earliest arrivals after the window.
- * `corridor` is `{ space, window, maxDuration, timeBounds }`, which bounds the search by cost.
+ * `corridor` holds the limits within which the search by cost stays.
  */
-export function findTimeProfile(fullSpace) {
-  const firstPath = findFirstPath(fullSpace);
+export function findTimeProfile(space) {
+  const ridesBeforeLines = countRidesBeforeLines(space);
+  const timeBounds = computeTimeBounds(space, ridesBeforeLines);
+  const firstPath = findFirstPathWithBounds(space, timeBounds);
   if (!firstPath) return null;
-
-  const longestDuration = getMaxDurationOf([firstPath]);
-  const horizon = firstPath.arrival + THIN_SERVICE_WINDOW_SECONDS + longestDuration;
-  const space = restrictToPeriod(fullSpace, fullSpace.startTime, horizon);
-  const timeBounds = computeTimeBounds(space, longestDuration);
   const { window, paths } = searchWindow(space, firstPath, timeBounds);
 
   const latestArrival = Math.max(...paths.map((path) => path.arrival));
   const afterWindow = { start: window.end + 1, end: latestArrival };
   const nextPaths = findEarliestArrivals(space, afterWindow, { timeBounds, latestArrival });
-  const corridor = { space, window, maxDuration: getMaxDurationOf(paths), timeBounds };
+  const maxDuration = getMaxDurationOf(paths);
+  const corridor = {
+    space,
+    window,
+    maxDuration,
+    timeBounds,
+    ridesBeforeLines: excludeIdleLines(
+      space,
+      ridesBeforeLines,
+      window.start,
+      window.end + maxDuration,
+    ),
+  };
   return { paths, nextPaths, corridor };
 }

@@ -1,5 +1,6 @@
 // A pattern is a list of runs with the same calls, in which an earlier run is always at least as
 // good as a later one. That is what lets the search board only the first run that it can catch.
+// A line is all the patterns with the same calls.
 import { isTripNamedInRule } from '../../timetable/transferRules.js';
 import { createRunCollector } from './collectRuns.js';
 import { readOffset } from './runTimes.js';
@@ -24,11 +25,10 @@ function overtakesRun(offsets, later, earlier, callCount) {
 
 /** Splits `runs` into lists of equal accessibility in which no run overtakes another. */
 function splitRuns(offsets, runs, callCount) {
-  const getDeparture = (run) => run.startTime + readOffset(offsets, run.departureStart);
   const canFollow = (run, lastRun) =>
     run.isAccessible === lastRun.isAccessible && !overtakesRun(offsets, run, lastRun, callCount);
   const runLists = [];
-  for (const run of runs.sort((first, second) => getDeparture(first) - getDeparture(second))) {
+  for (const run of runs.sort((first, second) => first.startTime - second.startTime)) {
     const runList = runLists.find((list) => canFollow(run, list[list.length - 1]));
     if (runList) runList.push(run);
     else runLists.push([run]);
@@ -36,29 +36,30 @@ function splitRuns(offsets, runs, callCount) {
   return runLists;
 }
 
-/** Returns `{ stopList, runs }` per pattern. `stopList` is -1 for an added trip. */
-export function groupPatterns(timetable, liveOverlay, dayIndex, offsets) {
+/** Yields `{ stopList, runLists }` per line, a run list per pattern. An added trip has stop list -1. */
+export function* generateLines(timetable, liveOverlay, dayIndex, offsets) {
   const { stopLists, continuations, trips } = timetable.feed;
   const collector = createRunCollector(timetable, liveOverlay, dayIndex);
   const hasContinuation = new Uint8Array(trips.count);
   for (const trip of continuations.fromTrips) hasContinuation[trip] = 1;
   for (const trip of continuations.toTrips) hasContinuation[trip] = 1;
 
-  // No other run can stand in for one that has its own stops, transfer rules or continuation.
-  function needsOwnPattern({ trip, liveTrip }) {
-    if (liveTrip >= 0 && liveOverlay.hasOwnStops[liveTrip]) return true;
-    return hasContinuation[trip] === 1 || isTripNamedInRule(timetable, trip);
-  }
+  const hasOwnStops = ({ liveTrip }) => liveTrip >= 0 && liveOverlay.hasOwnStops[liveTrip] === 1;
+  // No other run can stand in for one that has its own transfer rules or continuation.
+  const hasOwnChanges = ({ trip }) =>
+    hasContinuation[trip] === 1 || isTripNamedInRule(timetable, trip);
 
-  const patterns = collector.addedRuns.map((run) => ({ stopList: -1, runs: [run] }));
+  for (const run of collector.addedRuns) yield { stopList: -1, runLists: [[run]] };
   for (let stopList = 0; stopList < stopLists.count; stopList++) {
     const callCount = stopLists.callStarts[stopList + 1] - stopLists.callStarts[stopList];
     const sharedRuns = [];
+    const singleRunLists = [];
     for (const run of collector.listRuns(stopList)) {
-      if (needsOwnPattern(run)) patterns.push({ stopList, runs: [run] });
+      if (hasOwnStops(run)) yield { stopList, runLists: [[run]] };
+      else if (hasOwnChanges(run)) singleRunLists.push([run]);
       else sharedRuns.push(run);
     }
-    for (const runs of splitRuns(offsets, sharedRuns, callCount)) patterns.push({ stopList, runs });
+    const runLists = [...splitRuns(offsets, sharedRuns, callCount), ...singleRunLists];
+    if (runLists.length > 0) yield { stopList, runLists };
   }
-  return patterns;
 }
