@@ -34,7 +34,7 @@ await runMain(async () => {
     directory: MOBILE_PROJECT_DIRECTORY,
     port: metroPort,
     flags: ['--dev-client', '--lan'],
-    environment: { EXPO_PUBLIC_API_URL: apiUrl, REACT_NATIVE_PACKAGER_HOSTNAME: lanAddress },
+    environment: { API_URL: apiUrl, REACT_NATIVE_PACKAGER_HOSTNAME: lanAddress },
   });
   closeOnSignal(() => Promise.all([metro.close(), server.close()]));
 

@@ -22,3 +22,20 @@ test('the dev panel moves the clock of the server', async ({ page, openApp, serv
   await expect(page.getByLabel('Dev clock')).toHaveValue(/^2027-03-09T13:0/);
   expect(server.clock.now().toISOString()).toMatch(/^2027-03-09T12:0/);
 });
+
+test('the offline switch fails requests to the server', async ({ page, openApp }) => {
+  const requestHealthStatus = () =>
+    new Promise((resolve) => {
+      const request = new XMLHttpRequest();
+      request.onload = request.onerror = () => resolve(request.status);
+      request.open('GET', '/api/health');
+      request.send();
+    });
+  await page.setViewportSize(WIDE_WINDOW);
+  await openApp();
+  expect(await page.evaluate(requestHealthStatus)).toBe(200);
+
+  await page.getByRole('button', { name: 'Offline' }).click();
+
+  expect(await page.evaluate(requestHealthStatus)).toBe(0);
+});

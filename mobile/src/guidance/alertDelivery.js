@@ -24,6 +24,18 @@ function markDelivered(alertId) {
   }));
 }
 
+/** Counts each scheduled notification whose time has passed as delivered, and returns them. */
+function recordFiredNotifications(deviceTime) {
+  const { deliveredAlertIds, scheduledNotifications } = useGuidanceStore.getState();
+  const firedNotifications = scheduledNotifications.filter(({ at }) => at <= deviceTime);
+  const newIds = firedNotifications
+    .map(({ id }) => id)
+    .filter((id) => !deliveredAlertIds.includes(id));
+  if (newIds.length > 0)
+    useGuidanceStore.setState({ deliveredAlertIds: [...deliveredAlertIds, ...newIds] });
+  return firedNotifications;
+}
+
 async function deliverAlert(device, alert, canNotify) {
   const notification = createNotification(alert);
   await device.notifications.cancel(alert.id);
@@ -63,10 +75,7 @@ async function replaceScheduledNotifications(device, notifications) {
  */
 export async function syncAlerts(device) {
   const canNotify = (await device.notifications.getPermission()) === 'granted';
-  useGuidanceStore
-    .getState()
-    .scheduledNotifications.filter((notification) => notification.at <= device.clock.now())
-    .forEach((notification) => markDelivered(notification.id));
+  const firedNotifications = recordFiredNotifications(device.clock.now());
 
   const now = getNow();
   const journey = getGuidedJourney();
@@ -77,8 +86,9 @@ export async function syncAlerts(device) {
   const futureAlerts = pendingAlerts.filter((alert) => alert.at > now);
 
   for (const alert of dueAlerts) await deliverAlert(device, alert, canNotify);
-  await replaceScheduledNotifications(
-    device,
-    canNotify ? futureAlerts.map(createFallbackNotification) : [],
-  );
+  await replaceScheduledNotifications(device, [
+    // The system may still be holding one of these, so it is cancelled once its alert has expired.
+    ...firedNotifications.filter(({ id }) => alerts.some((alert) => alert.id === id)),
+    ...(canNotify ? futureAlerts.map(createFallbackNotification) : []),
+  ]);
 }

@@ -79,9 +79,9 @@ function createGuidance(device) {
     unsubscribeFunctions = [
       () => clearInterval(intervalId),
       device.backgroundUpdates.subscribe(handleWake),
-      device.clock.subscribe(refresh),
-      onlineManager.subscribe(refresh),
-      focusManager.subscribe(refresh),
+      device.clock.subscribe(handleWake),
+      onlineManager.subscribe(handleWake),
+      focusManager.subscribe(handleWake),
     ];
     await handleWake();
   }

@@ -22,18 +22,20 @@ async function replaceOutdatedTickets(journey) {
     await refreshTickets();
 }
 
-let latestRequestNumber = 0;
+let requestCount = 0;
+let storedRequestNumber = 0;
 
 /** Stores the live state of the guided journey. After a failed request the last state stays. */
 export async function refreshGuidedJourney() {
   const journeyId = useGuidanceStore.getState().journey.id;
-  latestRequestNumber += 1;
-  const requestNumber = latestRequestNumber;
+  requestCount += 1;
+  const requestNumber = requestCount;
   try {
     const liveJourney = { ...(await fetchJourney(journeyId)), id: journeyId };
     const { journey } = useGuidanceStore.getState();
-    const isSuperseded = requestNumber !== latestRequestNumber || journey?.id !== journeyId;
+    const isSuperseded = requestNumber < storedRequestNumber || journey?.id !== journeyId;
     if (isSuperseded) return;
+    storedRequestNumber = requestNumber;
     useGuidanceStore.setState({ journey: liveJourney });
     await replaceOutdatedTickets(liveJourney);
   } catch (error) {
