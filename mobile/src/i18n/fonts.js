@@ -14,6 +14,8 @@ const INTER_FONTS = {
   'inter-bold': Inter_700Bold,
 };
 const SCRIPT_WEIGHTS = { regular: 'regular', medium: 'regular', semibold: 'bold', bold: 'bold' };
+// iOS clips the top of a line that is too low for the font's descent plus its stacked marks.
+const MIN_LINE_HEIGHT_RATIOS = { arabic: 1.7, devanagari: 1.4, thai: 1.5 };
 const NATIVE_NAME_FONTS = Object.fromEntries(
   Object.entries(SCRIPT_FONTS).map(([script, fonts]) => [`${script}-names`, fonts.names]),
 );
@@ -34,6 +36,12 @@ export function getFontFamily(tag, weight, text) {
   const isPrimitive = ['string', 'number'].includes(typeof text);
   const usesInter = !SCRIPT_FONTS[script] || (isPrimitive && isLatinText(String(text)));
   return usesInter ? `inter-${weight}` : `${script}-${SCRIPT_WEIGHTS[weight]}`;
+}
+
+/** Returns the lowest line height at which `fontFamily` is not clipped, or 0 if any height fits. */
+export function getMinLineHeight(fontFamily, fontSize) {
+  const [script] = fontFamily.split('-');
+  return Math.round(fontSize * (MIN_LINE_HEIGHT_RATIOS[script] ?? 0));
 }
 
 /**

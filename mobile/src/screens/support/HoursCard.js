@@ -37,7 +37,9 @@ export default function HoursCard({ hours, isOpen, statusText }) {
       <Divider />
       {periods.map(({ label, openingTime }) => (
         <Row key={label} wrap spread>
-          <Typography color="muted">{label}</Typography>
+          <Typography color="muted" style={styles.days}>
+            {label}
+          </Typography>
           <Typography variant="label" tabular>{`${openingTime} – ${hours.close}`}</Typography>
         </Row>
       ))}
@@ -48,4 +50,5 @@ export default function HoursCard({ hours, isOpen, statusText }) {
 const styles = StyleSheet.create({
   card: { gap: 12, paddingVertical: 16 },
   status: { flex: 1 },
+  days: { flexGrow: 1, flexBasis: 120 },
 });

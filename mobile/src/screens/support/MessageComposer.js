@@ -51,6 +51,6 @@ export default function MessageComposer({ subject, onSent }) {
 const useStyles = createThemedStyles((colors) => ({
   composer: { gap: 8 },
   subject: { alignSelf: 'flex-start' },
-  input: { maxHeight: 140, paddingTop: 10, paddingBottom: 10, verticalAlign: 'top' },
+  input: { maxHeight: 140, paddingTop: 15, paddingBottom: 8, lineHeight: 22, verticalAlign: 'top' },
   sendButton: { borderRadius: RADIUS.pill, backgroundColor: colors.primary },
 }));
