@@ -32,6 +32,8 @@ describe('equivalent spellings', () => {
     'a BOM, quotes and CRLF': (text) => `\uFEFF${quoteFields(text).replaceAll('\n', '\r\n')}\r\n`,
     padding: mapRows((fields) => fields.map((field) => ` ${field} `)),
     'reversed columns': mapRows((fields) => fields.reverse()),
+    'decomposed accents': (text) => text.normalize('NFD'),
+    'control characters in a name': (text) => text.replace('Harbour', '"Harbour\n\0"'),
     'blank lines': (text) => text.replaceAll('\n', '\n\n'),
     'omitted trailing commas': (text) => text.replace(/,+$/gm, ''),
   };

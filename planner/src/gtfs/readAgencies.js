@@ -15,11 +15,11 @@ export async function readAgencies(input) {
   const agencies = [];
   let timeZone = null;
   const rowCount = await readTable(input, TABLE, (row) => {
-    const id = row.get('agency_id') || row.get('agency_name');
+    const id = row.get('agency_id') || row.getText('agency_name');
     if (agencies.some((agency) => agency.id === id)) return row.skip('duplicate agency_id');
     timeZone ??= row.get('agency_timezone');
     assertTimeZone(row, timeZone);
-    agencies.push({ id, name: row.get('agency_name') || id });
+    agencies.push({ id, name: row.getText('agency_name') || id });
   });
   input.report.assertFewSkips(TABLE.file, rowCount);
   return { agencies, timeZone };

@@ -15,7 +15,7 @@ export async function readRoutes(input, agencies) {
   const routeIndices = new Map();
   const rowCount = await readTable(input, TABLE, (row) => {
     const id = row.get('route_id');
-    const names = [row.get('route_short_name'), row.get('route_long_name')].filter(Boolean);
+    const names = [row.getText('route_short_name'), row.getText('route_long_name')].filter(Boolean);
     const agencyIndex = findAgencyIndex(agencies, row.get('agency_id'));
     const category = classifyRoute(parseInteger(row.get('route_type')), names);
     if (id === '' || routeIndices.has(id)) return row.skip('blank or duplicate route_id');

@@ -57,7 +57,7 @@ export async function readStopTimes(input, { templateIndices, stopIndices, heads
       arrival === BLANK ? departure : arrival,
       departure === BLANK ? arrival : departure,
       pickupType * RULE_COUNT + dropOffType,
-      headsigns.getIndex(row.get('stop_headsign')),
+      headsigns.getIndex(row.getText('stop_headsign')),
     ]);
   });
   input.report.assertFewSkips(TABLE.file, stopTimeCount);

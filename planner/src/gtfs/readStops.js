@@ -21,7 +21,7 @@ async function readStopRecords(input) {
     recordsById.set(id, {
       id,
       line: row.line,
-      name: row.get('stop_name'),
+      name: row.getText('stop_name'),
       lat: parseDegrees(row.get('stop_lat'), 90),
       lon: parseDegrees(row.get('stop_lon'), 180),
       isStation: locationType === station,

@@ -21,6 +21,18 @@ class Row {
     return index === undefined || index >= this.fields.length ? '' : this.fields[index].trim();
   }
 
+  /** Returns a value that travellers read, on one line and with composed accents. */
+  getText(column) {
+    const value = this.get(column);
+    return (
+      value &&
+      value
+        .normalize()
+        .replace(/[\s\p{Cc}]+/gu, ' ')
+        .trim()
+    );
+  }
+
   skip(reason) {
     this.report.countSkip(this.file, this.line, reason);
   }
@@ -73,5 +85,6 @@ export async function readTable({ source, report }, { file, columns, isOptional 
     else onRow(row);
   });
   if (rowCount === 0 && !isOptional) throw new FeedError(file, null, 'file has no data rows');
+  if (row === null) report.countRepair(file, 1, 'file is empty, ignored');
   return rowCount;
 }

@@ -23,7 +23,7 @@ export async function readTrips(input, { routeIndices, serviceIndices, headsigns
       line: row.line,
       routeIndex,
       serviceIndex,
-      headsignIndex: headsigns.getIndex(row.get('trip_headsign')),
+      headsignIndex: headsigns.getIndex(row.getText('trip_headsign')),
       shapeIndex: shapeIds.getIndex(row.get('shape_id')),
       blockIndex: blockIds.getIndex(row.get('block_id')),
       wheelchair: readWheelchair(row, 'wheelchair_accessible'),

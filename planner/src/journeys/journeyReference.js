@@ -11,8 +11,8 @@ const RIDE_FIELDS = [
   'serviceDate',
   'agencyId',
   'line',
-  'fromStopId',
-  'toStopId',
+  'fromStop',
+  'toStop',
   'departure',
   'arrival',
   'staySeated',
@@ -26,6 +26,12 @@ function unpackRecord(values, fields) {
   return values && Object.fromEntries(fields.map((field, index) => [field, values[index]]));
 }
 
+/** Returns `[stopId, lat, lon]`. The position identifies the stop if a new feed renumbers it. */
+function createStopReference(feed, call) {
+  const { stopId, lat, lon } = getStopPlace(feed, call.plannedStopIndex);
+  return [stopId, Number(lat.toFixed(4)), Number(lon.toFixed(4))];
+}
+
 /** `departure` and `arrival` are planned times, in seconds after the service day's origin. */
 export function createRideReference(feed, ride) {
   const { dayIndex, routeIndex } = ride.run;
@@ -37,8 +43,8 @@ export function createRideReference(feed, ride) {
     serviceDate: getServiceDate(feed, dayIndex),
     agencyId: feed.agencies[route.agencyIndex].id,
     line: route.name,
-    fromStopId: getStopPlace(feed, boarding.plannedStopIndex).stopId,
-    toStopId: getStopPlace(feed, alighting.plannedStopIndex).stopId,
+    fromStop: createStopReference(feed, boarding),
+    toStop: createStopReference(feed, alighting),
     departure: boarding.plannedDeparture - origin,
     arrival: alighting.plannedArrival - origin,
     staySeated: ride.staySeated,

@@ -115,6 +115,11 @@ describe('reopenJourney', () => {
     assert.equal(describeRides(journey), 'IC 08:10-08:30, Sprinter 08:38-08:53');
   });
 
+  it('finds a renumbered station by its position', async () => {
+    const journey = reopenJourney(await loadExampleNetwork(replaceText('mid', 'area:2')), id, NOW);
+    assert.equal(journey.legs[0].toStop.stopId, 'area:2');
+  });
+
   it('returns null when a ride has been retimed', async () => {
     assert.equal(
       reopenJourney(await loadExampleNetwork(replaceText('08:38', '08:39')), id, NOW),

@@ -4,18 +4,26 @@ import { getDayIndex, getDayOrigin, isTripRunning } from '../gtfs/serviceDays.js
 import { findAddedTrips } from '../realtime/liveLookup.js';
 import { getGroupMembers } from '../stops/stopGroups.js';
 import { listStopVisits } from '../stops/stopVisits.js';
+import { findStopsWithin } from '../timetable/stopSearch.js';
 import { buildJourney } from './buildJourney.js';
 import { decodeJourneyReference } from './journeyReference.js';
 import { getAddedRun, getBoardingCall, getScheduledRun } from './runs.js';
+
+const SAME_STOP_METERS = 50;
 
 function isReferencedLine(feed, routeIndex, { agencyId, line }) {
   const route = feed.routes[routeIndex];
   return route.name === line && feed.agencies[route.agencyIndex].id === agencyId;
 }
 
-function findStops(feed, stopId) {
+function findStopsById({ feed }, [stopId]) {
   const stopIndex = findStopIndex(feed, stopId);
   return stopIndex === NONE ? [] : getGroupMembers(feed, stopIndex);
+}
+
+function findStopsByPosition(timetable, [, lat, lon]) {
+  const platforms = findStopsWithin(timetable, { lat, lon }, SAME_STOP_METERS);
+  return [...new Set(platforms.flatMap((platform) => getGroupMembers(timetable.feed, platform)))];
 }
 
 function listCandidateRuns(network, reference, fromStops) {
@@ -48,11 +56,11 @@ function countDrawbacks(ride, wheelchair) {
   return drawbacks.filter(Boolean).length;
 }
 
-function findRide(network, reference, wheelchair) {
+function findRide(network, reference, { wheelchair, findStops }) {
   const { feed } = network.timetable;
   const origin = getDayOrigin(feed, getDayIndex(feed, reference.serviceDate));
-  const fromStops = findStops(feed, reference.fromStopId);
-  const toStops = findStops(feed, reference.toStopId);
+  const fromStops = findStops(network.timetable, reference.fromStop);
+  const toStops = findStops(network.timetable, reference.toStop);
   const isBoarding = (call) =>
     call.plannedDeparture === origin + reference.departure && fromStops.includes(call.stopIndex);
   const isAlighting = (call) =>
@@ -75,7 +83,12 @@ function findRide(network, reference, wheelchair) {
 /** Returns the reference in `id` with its rides resolved, or null if one no longer exists. */
 export function resolveJourneyPlan(network, id) {
   const reference = decodeJourneyReference(id);
-  const rides = reference.rides.map((ride) => findRide(network, ride, reference.wheelchair));
+  const { wheelchair } = reference;
+  const rides = reference.rides.map(
+    (ride) =>
+      findRide(network, ride, { wheelchair, findStops: findStopsById }) ??
+      findRide(network, ride, { wheelchair, findStops: findStopsByPosition }),
+  );
   return rides.includes(null) ? null : { ...reference, rides };
 }
 

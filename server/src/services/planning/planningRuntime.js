@@ -44,8 +44,13 @@ export function createPlanningRuntime(context) {
   }
 
   async function buildLive({ shared }) {
-    const bytes = await liveFeeds.buildSnapshot(shared);
-    return bytes && openSnapshot(randomUUID(), bytes);
+    try {
+      const bytes = await liveFeeds.buildSnapshot(shared);
+      return bytes && openSnapshot(randomUUID(), bytes);
+    } catch (error) {
+      context.logger.error({ err: error }, 'Live state failed; planning on the timetable alone');
+      return null;
+    }
   }
 
   async function swapTimetable() {
