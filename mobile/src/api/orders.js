@@ -22,7 +22,7 @@ function applyOrderOutcome(order) {
   saveOrderTickets(order);
   if (order.id !== getPendingOrderId()) return;
   endPurchase();
-  if (order.status === 'paid') completeBasket();
+  if (order.status === 'paid') completeBasket(order.journeyId);
   refreshTickets();
   queryClient.invalidateQueries({ queryKey: ['orders'] });
   queryClient.invalidateQueries({ queryKey: ['savedMethods'], refetchType: 'all' });

@@ -21,8 +21,9 @@ export function startBasket(journey) {
 }
 
 /** Resets the basket after a payment. A method that was just saved becomes the default choice. */
-export function completeBasket() {
-  const { saveMethod, paymentChoiceId } = useBasketStore.getState();
+export function completeBasket(journeyId) {
+  const { journey, saveMethod, paymentChoiceId } = useBasketStore.getState();
+  if (journey?.id !== journeyId) return;
   updateBasket({ ...DEFAULT_SELECTION, paymentChoiceId: saveMethod ? null : paymentChoiceId });
 }
 

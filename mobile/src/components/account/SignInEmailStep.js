@@ -1,5 +1,5 @@
 import { zodResolver } from '@hookform/resolvers/zod';
-import { codeRequestSchema } from '@perron/rules/accounts';
+import { codeRequestSchema, SIGN_IN_CODE_COOLDOWN_SECONDS } from '@perron/rules/accounts';
 import { useForm } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { useRequestCode } from '../../api/session';
@@ -16,8 +16,15 @@ export default function SignInEmailStep({ initialEmail, reason, onBack, onCodeSe
     resolver: zodResolver(codeRequestSchema),
     defaultValues: { email: initialEmail },
   });
+
+  // Within the cooldown a code is already on its way, and the traveller can enter that one.
+  function continueIfCodeSent(_response, error, email) {
+    const isCooldown = error?.details?.retryAfterSeconds <= SIGN_IN_CODE_COOLDOWN_SECONDS;
+    if (!error || isCooldown) onCodeSent(email);
+  }
+
   const submitEmail = handleSubmit(({ email }) => {
-    if (!requestCode.isPending) requestCode.mutate(email, { onSuccess: () => onCodeSent(email) });
+    if (!requestCode.isPending) requestCode.mutate(email, { onSettled: continueIfCodeSent });
   });
 
   return (

@@ -1,5 +1,6 @@
 import { MAX_TRAVELLERS, orderSchema } from '@perron/rules/orders';
 import { getTicketValidity } from '@perron/rules/tickets';
+import { useIsFocused } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
 import ErrorNotice from '../../components/account/ErrorNotice';
 import Button from '../../components/Button';
@@ -12,6 +13,8 @@ export default function PayFooter({ journey, price, request, mutation, onPay }) 
   const { t } = useTranslation();
   const { formatPrice } = useFormatters();
   const isOnline = useIsOnline();
+  // A second tap while the confirmation slides in would start a new order.
+  const isFocused = useIsFocused();
 
   function getDisabledReason() {
     if (!isOnline) return t('errors.offline');
@@ -30,7 +33,7 @@ export default function PayFooter({ journey, price, request, mutation, onPay }) 
       <Button
         icon="lock-closed"
         label={t('paymentPage.pay', { price: formatPrice(price.totalCents) })}
-        disabled={Boolean(disabledReason)}
+        disabled={Boolean(disabledReason) || !isFocused}
         loading={mutation.isPending}
         onPress={onPay}
       />

@@ -22,7 +22,12 @@ export default function PaymentConfirmationScreen({ navigation, route }) {
   const basketJourney = useBasketStore((state) => state.journey);
   const journey = basketJourney?.id === order?.journeyId ? basketJourney : null;
   const isPaid = order?.status === 'paid';
-  const header = <ScreenHeader title={t('payment.title')} onClose={navigation.goBack} />;
+  const header = (
+    <ScreenHeader
+      title={isPaid ? t('payment.title') : t('checkout.title')}
+      onClose={navigation.goBack}
+    />
+  );
 
   useEffect(() => {
     startPaymentPoll();
