@@ -33,7 +33,7 @@ export function hasField(message, field) {
 
 /** Returns a 64-bit POSIX time as a number, or null if it is absent or 0. */
 export function readEpochSeconds(message, field) {
-  return hasField(message, field) ? message[field].toNumber() || null : null;
+  return message?.[field].toNumber() || null;
 }
 
 /** Returns whether a VehicleDescriptor is wheelchair accessible, or null if it does not say. */

@@ -1,8 +1,7 @@
 import { NONE } from '../gtfs/constants.js';
 import { buildLiveOverlay } from '../routing/liveOverlay.js';
-import { createStringTable, packStrings } from '../snapshot/stringTable.js';
 import { readAlerts } from './alerts.js';
-import { getLiveTripKey } from './liveLookup.js';
+import { packLiveTrips } from './liveLookup.js';
 import { readLiveTrips } from './liveTrips.js';
 
 /**
@@ -12,9 +11,7 @@ import { readLiveTrips } from './liveTrips.js';
 export function buildLiveState(timetable, messages) {
   const { liveTrips, unmatchedCount } = readLiveTrips(timetable.feed, messages);
   return {
-    keys: createStringTable(liveTrips.map(getLiveTripKey)),
-    // Stored as JSON in shared memory, so that a thread parses only the few trips that it shows.
-    trips: packStrings(liveTrips.map((liveTrip) => JSON.stringify(liveTrip))),
+    trips: packLiveTrips(liveTrips),
     addedTrips: liveTrips.flatMap(({ tripIndex, stopIndices }, liveTripIndex) =>
       tripIndex === NONE ? { liveTripIndex, stopIndices } : [],
     ),

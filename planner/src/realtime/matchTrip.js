@@ -57,10 +57,10 @@ export function matchCall(feed, tripIndex, { sequence, stopId }, minPosition = 0
   const start = getCallIndex(feed, tripIndex, 0);
   const callCount = getCallCount(feed, tripIndex);
   if (sequence !== null) {
-    for (let position = 0; position < callCount; position++) {
-      if (feed.calls.sequences[start + position] === sequence) return position;
-    }
-    return NONE;
+    const { sequences } = feed.calls;
+    // Updates usually come for consecutive calls.
+    if (minPosition < callCount && sequences[start + minPosition] === sequence) return minPosition;
+    return sequences.subarray(start, start + callCount).indexOf(sequence);
   }
   const stopIndex = findStopIndex(feed, stopId);
   if (stopIndex === NONE) return NONE;

@@ -20,5 +20,6 @@ export default function buildLiveSnapshot({ timetable, feeds }) {
       return lastGood ? decodeDownload(lastGood) : [];
     }
   });
-  return { bytes: encodeSnapshot(buildLiveState(getTimetable(timetable), messages)), failures };
+  const liveState = buildLiveState(getTimetable(timetable), messages);
+  return { bytes: encodeSnapshot(liveState), unmatchedCount: liveState.unmatchedCount, failures };
 }

@@ -51,7 +51,7 @@ export function createLiveFeeds({ feedSources, clock, logger }) {
     async buildSnapshot(timetable) {
       const activeFeeds = feeds.filter((feed) => feed.latest !== null);
       if (activeFeeds.length === 0) return null;
-      const { bytes, failures } = await pool.run({
+      const { bytes, unmatchedCount, failures } = await pool.run({
         timetable,
         feeds: activeFeeds.map(({ source, ...downloads }) => ({ name: source.name, ...downloads })),
       });
@@ -61,6 +61,7 @@ export function createLiveFeeds({ feedSources, clock, logger }) {
         else feed.lastGood = feed.latest;
         feed.latest = feed.lastGood;
       }
+      if (unmatchedCount > 0) logger.info({ unmatchedCount }, 'Trip updates match no trip');
       return bytes;
     },
 
