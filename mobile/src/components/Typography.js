@@ -1,5 +1,5 @@
 import { Platform, StyleSheet, Text } from 'react-native';
-import { getFontFamily } from '../i18n/fonts';
+import { getFontFamily, getMinLineHeight } from '../i18n/fonts';
 import { useLanguage } from '../i18n/useLanguage';
 import { TEXT_VARIANTS } from '../theme/textVariants';
 import { useTheme } from '../theme/useTheme';
@@ -18,7 +18,12 @@ export default function Typography({
   const { tag } = useLanguage();
   const { fontSize, lineHeight } = TEXT_VARIANTS[variant];
   const fontFamily = getFontFamily(tag, weight, textProps.children);
-  const font = { fontSize, lineHeight, fontFamily, color: colors[color] };
+  const font = {
+    fontSize,
+    lineHeight: Math.max(lineHeight, getMinLineHeight(fontFamily, fontSize)),
+    fontFamily,
+    color: colors[color],
+  };
   return (
     <Text
       style={[styles.text, styles[align], font, tabular && styles.tabular, style]}

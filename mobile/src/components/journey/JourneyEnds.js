@@ -16,12 +16,12 @@ export default function JourneyEnds({ fromLabel, toLabel, departAt, arriveAt }) 
       {ends.map(({ label, instant, color }) => (
         <Row key={color}>
           <Icon name="location" size={18} color={color} />
-          <Typography variant="label" style={styles.label}>
-            {label}
-          </Typography>
-          <Typography tabular variant="label" style={styles.time}>
-            {formatTime(instant)}
-          </Typography>
+          <Row wrap spread style={styles.texts}>
+            <Typography variant="label">{label}</Typography>
+            <Typography tabular variant="label">
+              {formatTime(instant)}
+            </Typography>
+          </Row>
         </Row>
       ))}
     </View>
@@ -30,6 +30,5 @@ export default function JourneyEnds({ fromLabel, toLabel, departAt, arriveAt }) 
 
 const styles = StyleSheet.create({
   ends: { gap: 8 },
-  label: { flex: 1 },
-  time: { flexShrink: 0 },
+  texts: { flex: 1, rowGap: 0 },
 });
