@@ -1,4 +1,5 @@
 import assert from 'node:assert/strict';
+import querystring from 'node:querystring';
 import { createApp } from '@perron/server/app';
 import { createAccountRequests } from './accountRequests.js';
 import { createBackOfficeRequests } from './backOfficeRequests.js';
@@ -44,11 +45,11 @@ export async function listEndpoints(server) {
 export function sendRequest(endpoint, { api, params, query = {}, headers = {}, body, form }) {
   const [method, pathPattern] = endpoint.name.split(' ');
   const path = pathPattern.replace(/:(\w+)/g, (_match, name) => encodeURIComponent(params[name]));
-  const request = api[method.toLowerCase()](path)
-    .query(query)
-    .set(headers)
-    .timeout(RESPONSE_TIMEOUT_MS);
-  return form ? request.type('form').send(form) : request.send(body);
+  const request = api[method.toLowerCase()](path).query(query).timeout(RESPONSE_TIMEOUT_MS);
+  if (form) request.type('form').send(querystring.stringify(form));
+  if (body !== undefined)
+    request.type('json').send(typeof body === 'string' ? body : JSON.stringify(body));
+  return request.set(headers);
 }
 
 export async function sendValidRequest(endpoint, request) {

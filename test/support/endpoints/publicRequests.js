@@ -15,6 +15,7 @@ export function createPublicRequests({ server, journey }) {
       },
     }),
     'GET /api/journeys/:id': () => ({ params: { id: journey.id } }),
+    'GET /api/journeys/:id/bike-offer': () => ({ params: { id: journey.id } }),
     'GET /api/stops/nearby': () => ({ query: { ...POSITION, wheelchair: false } }),
     'GET /api/stops/:id/departures': () => ({ params: { id: 'stoparea:asd' } }),
     'GET /api/fares': () => ({}),
