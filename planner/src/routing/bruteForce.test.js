@@ -149,10 +149,11 @@ describe('the search, against a brute force on random networks', () => {
     );
   });
 
-  it('includes the greenest journey', () => {
+  it('includes the greenest journey, counting 2% for each transfer', () => {
     assertSameOptimum(
-      (journey, network) => Math.round(getCo2Grams(network, journey.rides)),
-      (itinerary) => itinerary.co2Grams,
+      (journey, network) =>
+        Math.round(getCo2Grams(network, journey.rides)) * 1.02 ** journey.transfers,
+      (itinerary) => itinerary.co2Grams * 1.02 ** itinerary.transfers,
     );
   });
 });

@@ -1,8 +1,13 @@
 import { getCostModels } from '../fares/costModels.js';
 import { listRides, listRidesWithBestChanges } from './changePoints.js';
-import { findLowestCostPath } from './cost/lowestCostPath.js';
+import { findCheapestPath, findGreenestPath } from './cost/lowestCostPath.js';
 import { createItinerary, createWalkItinerary } from './itineraries.js';
+import { getCo2Score } from './limits.js';
 import { findTimeProfile } from './time/timeProfile.js';
+
+const getPrice = (itinerary) => itinerary.priceCents ?? Infinity;
+const getCo2 = (itinerary) => itinerary.co2Grams;
+const getScore = (itinerary) => getCo2Score(itinerary.co2Grams, itinerary.transfers);
 
 function createWalkCandidate(engine, request, { startTime }) {
   const itinerary = createWalkItinerary(engine, request);
@@ -29,11 +34,13 @@ export function findCandidates(engine, request, space) {
     .filter((path) => path.arrival - path.departure < walkSeconds)
     .map((path) => createCandidate(path));
 
-  function addLowestCostCandidate(model, getCost) {
-    const knownCosts = candidates
-      .filter(({ departure, arrival }) => arrival - departure <= corridor.maxDuration)
-      .map(({ itinerary }) => getCost(itinerary));
-    const path = findLowestCostPath(corridor, model, Math.min(...knownCosts));
+  function getLowestKnown(getValue) {
+    const isInBounds = ({ departure, arrival }) => arrival - departure <= corridor.maxDuration;
+    return Math.min(...candidates.filter(isInBounds).map(({ itinerary }) => getValue(itinerary)));
+  }
+
+  /** Adds `path`, with its changes at the best stops unless that would raise its cost. */
+  function addCostPath(path, getCost) {
     if (!path) return;
     const candidate = createCandidate(path);
     const keepsCost = getCost(candidate.itinerary) <= path.cost;
@@ -44,8 +51,8 @@ export function findCandidates(engine, request, space) {
   if (!walk) {
     const models = getCostModels(engine.timetable.feed, engine.fareTable);
     const priceModel = space.network.sign > 0 ? models.price : models.mirroredPrice;
-    addLowestCostCandidate(priceModel, (itinerary) => itinerary.priceCents ?? Infinity);
-    addLowestCostCandidate(models.co2, (itinerary) => itinerary.co2Grams);
+    addCostPath(findCheapestPath(corridor, priceModel, getLowestKnown(getPrice)), getPrice);
+    addCostPath(findGreenestPath(corridor, models.co2, getLowestKnown(getScore)), getCo2);
   }
   return { candidates, walk, nextPaths, maxDuration: corridor.maxDuration };
 }

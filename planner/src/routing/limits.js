@@ -18,6 +18,14 @@ export const MAX_DIRECT_WALK_METERS = 2000;
 /** Later than any time in a network. The sum of two is still a small integer for V8. */
 export const UNREACHED = 2 ** 28;
 
+/**
+ * CO₂ is an estimate, so a saving under 2% per extra transfer is a tie, which fewer transfers win.
+ * The greenest journey is the one with the lowest of these scores.
+ */
+export function getCo2Score(co2Grams, transfers) {
+  return co2Grams * 1.02 ** transfers;
+}
+
 /** Returns the longest duration that is offered beside a journey of `fastestSeconds`. */
 export function getMaxDuration(fastestSeconds) {
   return Math.floor(1.5 * fastestSeconds) + 10 * 60;

@@ -1,6 +1,6 @@
 import assert from 'node:assert/strict';
 import { describe, it } from 'node:test';
-import { assertJourneys, createPlanner } from './testing/scenarios.js';
+import { assertJourneys, createPlanner, planBothWays } from './testing/scenarios.js';
 
 const A_TO_C = { from: 'A', to: 'C' };
 
@@ -18,6 +18,21 @@ describe('the cheapest and the greenest journey', () => {
       train 2: A 08:00, C 08:40`);
     assertJourneys(plan, A_TO_C, ['A 08:00 (2) C 08:40', 'A 08:10 (1) C 08:30']);
   });
+
+  for (const [title, detourMeters, expectedCount] of [
+    ['adds no transfer to save 1% of the CO₂', 1400, 1],
+    ['adds a transfer to save 3% of the CO₂', 2500, 2],
+  ]) {
+    it(title, async () => {
+      const plan = await createPlanner(`
+        stop B2 y=${detourMeters}
+        train 1 agency=other: A 08:00, B2 08:10, C 08:20
+        train 2 agency=other: A 08:00, B 08:10
+        train 3 agency=other: B 08:15, C 08:25`);
+      for (const { journeys } of planBothWays(plan, A_TO_C))
+        assert.equal(journeys.length, expectedCount);
+    });
+  }
 
   it('leaves out a ride longer than 1.5 times the fastest plus 10 minutes', async () => {
     const plan = await createPlanner(`

@@ -1,6 +1,6 @@
 // A candidate is a path in search time with its `itinerary`, so one set of rules serves both
 // directions: under arrive-by, "earliest arrival" is the latest departure.
-import { MAX_ITINERARY_COUNT } from './limits.js';
+import { getCo2Score, MAX_ITINERARY_COUNT } from './limits.js';
 
 // A further transfer has to save this much time to earn a place that no preference claims.
 const TRANSFER_PENALTY_SECONDS = 3 * 60;
@@ -10,7 +10,7 @@ const getArrival = (candidate) => candidate.arrival;
 const getDuration = (candidate) => candidate.arrival - candidate.departure;
 const getRideCount = (candidate) => candidate.rideCount;
 const getPrice = ({ itinerary }) => itinerary.priceCents ?? Number.MAX_SAFE_INTEGER;
-const getCo2 = ({ itinerary }) => itinerary.co2Grams;
+const getCo2 = ({ itinerary }) => getCo2Score(itinerary.co2Grams, itinerary.transfers);
 const getUntimedCount = ({ itinerary }) => itinerary.transfers - itinerary.timedTransfers;
 
 const TIE_BREAKS = [getRideCount, getDuration, getDeparture, getPrice, getCo2, getUntimedCount];

@@ -5,13 +5,13 @@ import {
   listEdgeRules,
   listRunsBetween,
 } from '../boardings.js';
-import { getRideOffset } from '../bounds/lowerBounds.js';
 import { getBoardTime, getCallPosition } from '../network/runTimes.js';
-import { getPatternRates, getRemainingCost, rideRun } from './rideLabels.js';
+import { getBoundsOffset, getPatternRates, getRemainingCost, rideRun } from './rideLabels.js';
 
 /** Returns the last time at which `label` can board at `stop` and still arrive in time. */
-function getLatestBoardTime({ network, timeBounds, maxDuration }, label, stop) {
-  const rideOffset = getRideOffset(network, label.rideCount + 1);
+function getLatestBoardTime(search, label, stop) {
+  const { timeBounds, maxDuration } = search;
+  const rideOffset = getBoundsOffset(search, label.rideCount + 1);
   return label.departure + maxDuration - timeBounds.boarding.byRide[rideOffset + stop];
 }
 
@@ -62,8 +62,8 @@ export function expandReadyLabel(search, { label, stop, time }) {
 }
 
 function enqueueReadyLabel(search, label, stop, time) {
-  const { network, costBounds, readyBags: bags } = search;
-  const rideOffset = getRideOffset(network, label.rideCount + 1);
+  const { costBounds, readyBags: bags } = search;
+  const rideOffset = getBoundsOffset(search, label.rideCount + 1);
   const estimate =
     label.cost + getRemainingCost(search, costBounds.boarding, stop, label.rate.group, rideOffset);
   if (estimate > search.maxCost || time > getLatestBoardTime(search, label, stop)) return;

@@ -4,7 +4,7 @@ import FlatQueue from 'flatqueue';
 import { LOCAL_GROUP, LOCAL_TRANSFER_WINDOW_SECONDS } from '../../fares/rates.js';
 import { listFirstBoardings } from '../boardings.js';
 import { computeLowerBounds } from '../bounds/lowerBounds.js';
-import { MAX_RIDE_COUNT } from '../limits.js';
+import { getCo2Score, MAX_RIDE_COUNT } from '../limits.js';
 import { getBoardTime, getCallPosition } from '../network/runTimes.js';
 import { boardFirstRun, expandAlightLabel, expandReadyLabel } from './expandLabels.js';
 import { LabelBags } from './LabelBags.js';
@@ -32,7 +32,15 @@ function recordPath(search, { label, stop }) {
   search.maxCost = Math.min(search.maxCost, path.cost + ROUNDING_MARGIN);
 }
 
-function searchLabels(corridor, { model, costBounds, maxCost, hasLocalWindow }) {
+/** Returns the best path by `comparePaths` that costs at most `options.maxCost`, or null. */
+function searchLabels(corridor, options) {
+  const {
+    model,
+    costBounds,
+    maxCost,
+    maxRideCount = MAX_RIDE_COUNT,
+    hasLocalWindow = false,
+  } = options;
   const { space, window, maxDuration, timeBounds } = corridor;
   const queue = new FlatQueue();
   const search = {
@@ -41,7 +49,8 @@ function searchLabels(corridor, { model, costBounds, maxCost, hasLocalWindow }) 
     model,
     hasLocalWindow,
     maxDuration,
-    maxCost,
+    maxCost: Math.min(maxCost + ROUNDING_MARGIN, Number.MAX_SAFE_INTEGER),
+    maxRideCount,
     timeBounds,
     costBounds,
     queue,
@@ -61,7 +70,7 @@ function searchLabels(corridor, { model, costBounds, maxCost, hasLocalWindow }) 
       continue;
     }
     recordPath(search, entry);
-    if (entry.label.rideCount < MAX_RIDE_COUNT) expandAlightLabel(search, entry);
+    if (entry.label.rideCount < maxRideCount) expandAlightLabel(search, entry);
   }
   return search.bestPath;
 }
@@ -76,30 +85,39 @@ function exceedsLocalWindow(network, path) {
   return false;
 }
 
-/**
- * Returns the path in `corridor` with the lowest cost under `model`, or null when every path costs
- * more than `knownCost`. Ties go to the fewest rides and then the shortest duration.
- */
-export function findLowestCostPath(corridor, model, knownCost) {
-  const { network } = corridor.space;
-  const maxCost = Math.min(knownCost + ROUNDING_MARGIN, Number.MAX_SAFE_INTEGER);
-  const criterion = {
-    name: 'cost',
-    model,
-    callDistances: network.callMeters,
-    costPerWalkSecond: 0,
-  };
-  const maxBound = maxCost + Math.max(...model.maxSavings);
-  const costBounds = computeLowerBounds(
-    corridor.space,
-    criterion,
-    corridor.ridesBeforeLines,
-    maxBound,
-  );
+function createSearchOptions({ space, ridesBeforeLines }, model, maxCost) {
+  const callDistances = space.network.callMeters;
+  const criterion = { name: 'cost', model, callDistances, costPerWalkSecond: 0 };
+  const maxBound = maxCost + ROUNDING_MARGIN + Math.max(...model.maxSavings);
+  const costBounds = computeLowerBounds(space, criterion, ridesBeforeLines, maxBound);
+  return { model, costBounds, maxCost };
+}
 
+/** Returns the cheapest path in `corridor`, or null when all cost more than `maxCents`. */
+export function findCheapestPath(corridor, model, maxCents) {
+  const options = createSearchOptions(corridor, model, maxCents);
   // Without the 35-minute window there are far fewer labels, and no path costs more than with it.
   // So if the best path of that search keeps to the window, it is also the best under the window.
-  const path = searchLabels(corridor, { model, costBounds, maxCost, hasLocalWindow: false });
-  if (!path || !exceedsLocalWindow(network, path)) return path;
-  return searchLabels(corridor, { model, costBounds, maxCost, hasLocalWindow: true });
+  const path = searchLabels(corridor, options);
+  if (!path || !exceedsLocalWindow(corridor.space.network, path)) return path;
+  return searchLabels(corridor, { ...options, hasLocalWindow: true });
+}
+
+/** Returns the path with the lowest CO₂ score, or null when all score more than `maxScore`. */
+export function findGreenestPath(corridor, model, maxScore) {
+  const options = createSearchOptions(corridor, model, maxScore);
+  let best = { path: null, score: maxScore };
+  // Follows the Pareto set of CO₂ and transfers, from the least CO₂ towards the fewest transfers.
+  let path = searchLabels(corridor, options);
+  while (path) {
+    const score = getCo2Score(path.cost, path.rideCount - 1);
+    if (score <= best.score) best = { path, score };
+    if (path.rideCount === 1) break;
+    path = searchLabels(corridor, {
+      ...options,
+      maxCost: best.score,
+      maxRideCount: path.rideCount - 1,
+    });
+  }
+  return best.path;
 }

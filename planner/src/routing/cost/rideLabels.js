@@ -3,10 +3,16 @@
 import { getStaySeatedCost } from '../../fares/rates.js';
 import { listNextPatterns } from '../boardings.js';
 import { getRideOffset } from '../bounds/lowerBounds.js';
+import { MAX_RIDE_COUNT } from '../limits.js';
 import { getAlightTime, getCallPosition } from '../network/runTimes.js';
 
 export function getPatternRates({ model, network }, pattern) {
   return model.ratesByRoute[network.patternRoutes[pattern]];
+}
+
+/** With a lower `maxRideCount`, a ride has the bounds of a later ride of the longest journey. */
+export function getBoundsOffset({ network, maxRideCount }, rideNumber) {
+  return getRideOffset(network, rideNumber + MAX_RIDE_COUNT - maxRideCount);
 }
 
 /** Returns the least cost from `stop` onwards under `bounds`, for a traveller in `group`. */
@@ -78,7 +84,7 @@ export function rideRun(search, boarding) {
   const { run, boardCall, rate } = boarding;
   const pattern = network.callPatterns[boardCall];
   const deadline = boarding.departure + search.maxDuration;
-  const rideOffset = getRideOffset(network, boarding.rideCount);
+  const rideOffset = getBoundsOffset(search, boarding.rideCount);
   let cost = boarding.cost;
 
   for (let call = boardCall + 1; call < network.callStarts[pattern + 1]; call++) {

@@ -2,7 +2,7 @@
 // good as a later one. That is what lets the search board only the first run that it can catch.
 // A line is all the patterns with the same calls.
 import { isTripNamedInRule } from '../../timetable/transferRules.js';
-import { createRunCollector } from './collectRuns.js';
+import { collectRuns, listServiceDays } from './collectRuns.js';
 import { readOffset } from './runTimes.js';
 
 export function hasSameOffsets(first, second) {
@@ -11,9 +11,9 @@ export function hasSameOffsets(first, second) {
   );
 }
 
-function overtakesRun(offsets, later, earlier, callCount) {
-  if (hasSameOffsets(later, earlier)) return false;
+export function overtakesRun(offsets, later, earlier, callCount) {
   const headway = later.startTime - earlier.startTime;
+  if (hasSameOffsets(later, earlier)) return headway < 0;
   for (let position = 0; position < callCount; position++) {
     const arrival = headway + readOffset(offsets, later.arrivalStart + position);
     if (arrival < readOffset(offsets, earlier.arrivalStart + position)) return true;
@@ -36,27 +36,24 @@ function splitRuns(offsets, runs, callCount) {
   return runLists;
 }
 
-/** Yields `{ stopList, runLists }` per line, a run list per pattern. An added trip has stop list -1. */
-export function* generateLines(timetable, liveOverlay, dayIndex, offsets) {
+/** Yields `{ stopList, runLists }` per line, a run list per pattern. */
+export function* generateLines(timetable, dayIndex, offsets) {
   const { stopLists, continuations, trips } = timetable.feed;
-  const collector = createRunCollector(timetable, liveOverlay, dayIndex);
+  const serviceDays = listServiceDays(timetable.feed, dayIndex);
   const hasContinuation = new Uint8Array(trips.count);
   for (const trip of continuations.fromTrips) hasContinuation[trip] = 1;
   for (const trip of continuations.toTrips) hasContinuation[trip] = 1;
 
-  const hasOwnStops = ({ liveTrip }) => liveTrip >= 0 && liveOverlay.hasOwnStops[liveTrip] === 1;
   // No other run can stand in for one that has its own transfer rules or continuation.
   const hasOwnChanges = ({ trip }) =>
     hasContinuation[trip] === 1 || isTripNamedInRule(timetable, trip);
 
-  for (const run of collector.addedRuns) yield { stopList: -1, runLists: [[run]] };
   for (let stopList = 0; stopList < stopLists.count; stopList++) {
     const callCount = stopLists.callStarts[stopList + 1] - stopLists.callStarts[stopList];
     const sharedRuns = [];
     const singleRunLists = [];
-    for (const run of collector.listRuns(stopList)) {
-      if (hasOwnStops(run)) yield { stopList, runLists: [[run]] };
-      else if (hasOwnChanges(run)) singleRunLists.push([run]);
+    for (const run of collectRuns(timetable, serviceDays, stopList)) {
+      if (hasOwnChanges(run)) singleRunLists.push([run]);
       else sharedRuns.push(run);
     }
     const runLists = [...splitRuns(offsets, sharedRuns, callCount), ...singleRunLists];

@@ -1,26 +1,32 @@
 import { LRUCache } from 'lru-cache';
-import { buildNetwork } from './buildNetwork.js';
+import { buildLiveNetwork, buildPlannedNetwork } from './buildNetwork.js';
 import { mirrorNetwork } from './mirrorNetwork.js';
 
 const MAX_CACHED_DAY_COUNT = 3;
 
 const cachesByTimetable = new WeakMap();
 
-function getDayCache(timetable, overlayId) {
-  if (cachesByTimetable.get(timetable)?.overlayId !== overlayId) {
-    const days = new LRUCache({ max: MAX_CACHED_DAY_COUNT });
-    cachesByTimetable.set(timetable, { overlayId, days });
+function getDayNetworks(timetable, dayIndex) {
+  if (!cachesByTimetable.has(timetable)) {
+    cachesByTimetable.set(timetable, new LRUCache({ max: MAX_CACHED_DAY_COUNT }));
   }
-  return cachesByTimetable.get(timetable).days;
+  const days = cachesByTimetable.get(timetable);
+  if (!days.has(dayIndex)) {
+    const planned = buildPlannedNetwork(timetable, dayIndex);
+    days.set(dayIndex, { planned, overlayId: null, forward: planned, mirrored: null });
+  }
+  return days.get(dayIndex);
 }
 
 /** Returns the network of service day `dayIndex`, mirrored when `timeMode` is 'arrive'. */
 export function getNetwork(timetable, liveOverlay, dayIndex, timeMode) {
-  const days = getDayCache(timetable, liveOverlay?.id ?? null);
-  if (!days.has(dayIndex)) {
-    days.set(dayIndex, { forward: buildNetwork(timetable, liveOverlay, dayIndex), mirrored: null });
+  const networks = getDayNetworks(timetable, dayIndex);
+  const overlayId = liveOverlay?.tripIndices.length > 0 ? liveOverlay.id : null;
+  if (networks.overlayId !== overlayId) {
+    const { planned } = networks;
+    const forward = overlayId ? buildLiveNetwork(timetable, planned, liveOverlay) : planned;
+    Object.assign(networks, { overlayId, forward, mirrored: null });
   }
-  const networks = days.get(dayIndex);
   if (timeMode !== 'arrive') return networks.forward;
   networks.mirrored ??= mirrorNetwork(timetable, networks.forward);
   return networks.mirrored;

@@ -112,7 +112,7 @@ const ruleChoice = fc.record({
 });
 const liveChoice = fc.record({
   index: fc.nat(),
-  delay: createMinutes(0, 30),
+  delay: fc.oneof(createMinutes(-2, 2), createMinutes(3, 30)),
   position: fc.nat(3),
   kind: fc.constantFrom('delay', 'delay', 'skip', 'cancel'),
 });
@@ -123,7 +123,7 @@ export const randomNetwork = fc
     trips: fc.tuple(...LINES.map(createLineTrips)).map((lines) => lines.flat()),
     stopAccess: fc.tuple(...STOPS.map(() => wheelchairValue)),
     rules: fc.array(ruleChoice, { maxLength: 40, size: 'max' }),
-    updates: fc.array(liveChoice, { maxLength: 4 }),
+    updates: fc.array(liveChoice, { maxLength: 8 }),
   })
   .map(({ trips, stopAccess, rules, updates }) => {
     const meetings = listMeetings(trips);
