@@ -16,8 +16,8 @@ export default function DevPanel() {
     <QueryClientProvider client={devQueryClient}>
       <aside className="panel" aria-label="Dev controls" lang="en" dir="ltr">
         <VehicleSection />
-        <SwipeSection />
         <PositionSection />
+        <SwipeSection />
         <ClockSection />
         <PhoneSection />
         <MailboxSection />

@@ -19,21 +19,22 @@ const VEHICLE_COMMANDS = {
   'Restore feed': { action: 'reset' },
 };
 
-/** Returns the index in the server's journey of the leg that the traveller is on or waits for. */
-function findCurrentLegIndex(guidanceState, now) {
-  if (!guidanceState.journey) return -1;
+/** Returns the leg that the traveller is on or waits for, as the server identifies it. */
+function findCurrentVehicle(guidanceState, now) {
+  if (!guidanceState.journey) return {};
   const { leg, rides } = getProgress(getGuidedJourney(guidanceState), now);
-  if (rides.length === 0) return -1;
-  return guidanceState.journey.legs.findIndex(({ tripId }) => tripId === leg.tripId);
+  if (rides.length === 0) return {};
+  const isCurrentLeg = ({ tripId }) => tripId === leg.tripId;
+  const { journey, approach } = guidanceState;
+  const { id, legs } = journey.legs.some(isCurrentLeg) ? journey : approach.journey;
+  return { leg, journeyId: id, legIndex: legs.findIndex(isCurrentLeg) };
 }
 
 export default function VehicleSection() {
-  const guidanceState = useGuidanceStore();
-  const legIndex = findCurrentLegIndex(guidanceState, useClockTime());
-  const leg = guidanceState.journey?.legs[legIndex];
+  const { leg, journeyId, legIndex } = findCurrentVehicle(useGuidanceStore(), useClockTime());
   const sendCommand = useMutation({
     async mutationFn(command) {
-      await postJson('/dev/vehicle', { journeyId: guidanceState.journey.id, legIndex, ...command });
+      await postJson('/dev/vehicle', { journeyId, legIndex, ...command });
       await syncClock();
       await wakeBackgroundWork();
     },

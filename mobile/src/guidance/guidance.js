@@ -1,4 +1,4 @@
-import { getApproachLeg } from '@perron/rules/guidance/alternatives';
+import { createApproach } from '@perron/rules/guidance/approach';
 import { getProgress } from '@perron/rules/guidance/progress';
 import { focusManager, onlineManager } from '@tanstack/react-query';
 import { i18n } from '../i18n/i18n';
@@ -90,7 +90,7 @@ function createGuidance(device) {
     if (getGuidedJourney()?.id !== journey.id) {
       useGuidanceStore.setState({
         journey,
-        approachLeg: null,
+        approach: null,
         replacedJourneyIds: [],
         deliveredAlertIds: [],
       });
@@ -99,10 +99,11 @@ function createGuidance(device) {
   }
 
   function switchJourney(alternative) {
-    const { journey, replacedJourneyIds } = useGuidanceStore.getState();
+    const { journey, approach, replacedJourneyIds } = useGuidanceStore.getState();
+    const currentJourneys = approach ? [approach.journey, journey] : [journey];
     useGuidanceStore.setState({
       journey: alternative,
-      approachLeg: getApproachLeg(getProgress(getGuidedJourney(), getNow())),
+      approach: createApproach(currentJourneys, getProgress(getGuidedJourney(), getNow())),
       replacedJourneyIds: [...replacedJourneyIds, journey.id],
     });
     return handleWake();
@@ -110,7 +111,7 @@ function createGuidance(device) {
 
   function end() {
     stopListening();
-    useGuidanceStore.setState({ journey: null, approachLeg: null, replacedJourneyIds: [] });
+    useGuidanceStore.setState({ journey: null, approach: null, replacedJourneyIds: [] });
     return syncDevice();
   }
 

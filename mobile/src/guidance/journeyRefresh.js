@@ -1,3 +1,4 @@
+import { mergeLiveJourney } from '@perron/rules/guidance/vehicleRides';
 import { getTicketValidity } from '@perron/rules/tickets';
 import { RequestError } from '../api/errors';
 import { fetchJourney } from '../api/journeys';
@@ -22,22 +23,32 @@ async function replaceOutdatedTickets(journey) {
     await refreshTickets();
 }
 
+async function fetchLiveJourney(journey) {
+  return mergeLiveJourney(journey, await fetchJourney(journey.id));
+}
+
+async function fetchLiveState({ journey, approach }) {
+  const [liveJourney, approachJourney] = await Promise.all([
+    fetchLiveJourney(journey),
+    approach && fetchLiveJourney(approach.journey),
+  ]);
+  return { journey: liveJourney, approach: approach && { ...approach, journey: approachJourney } };
+}
+
 let requestCount = 0;
 let storedRequestNumber = 0;
 
 /** Stores the live state of the guided journey. After a failed request the last state stays. */
 export async function refreshGuidedJourney() {
-  const journeyId = useGuidanceStore.getState().journey.id;
   requestCount += 1;
   const requestNumber = requestCount;
   try {
-    const liveJourney = { ...(await fetchJourney(journeyId)), id: journeyId };
-    const { journey } = useGuidanceStore.getState();
-    const isSuperseded = requestNumber < storedRequestNumber || journey?.id !== journeyId;
-    if (isSuperseded) return;
+    const liveState = await fetchLiveState(useGuidanceStore.getState());
+    const isStillGuided = useGuidanceStore.getState().journey?.id === liveState.journey.id;
+    if (!isStillGuided || requestNumber < storedRequestNumber) return;
     storedRequestNumber = requestNumber;
-    useGuidanceStore.setState({ journey: liveJourney });
-    await replaceOutdatedTickets(liveJourney);
+    useGuidanceStore.setState(liveState);
+    await replaceOutdatedTickets(liveState.journey);
   } catch (error) {
     if (!(error instanceof RequestError)) throw error;
   }

@@ -36,7 +36,7 @@ function getFallbackTime({ lastLeg, penultimateStop }, now) {
 function getGetOffAlerts(ride, now) {
   const { lastLeg, penultimateStop } = ride;
   const arrivalTime = Date.parse(lastLeg.arriveAt);
-  const id = createAlertId(lastLeg, 'get-off', lastLeg.plannedArriveAt);
+  const id = createAlertId(lastLeg, 'get-off', lastLeg.toStop.label);
   const alert = { id, type: 'getOff', expiresAt: Infinity };
   if (!penultimateStop.isDepartureReported) return [{ ...alert, at: getFallbackTime(ride, now) }];
 

@@ -7,12 +7,17 @@ function createTarget(place, instant, delayMinutes, now) {
   return { label: place.label, instant, delayMinutes, remainingMinutes: Math.max(0, minutes) };
 }
 
+/** A ride that is cancelled on the way leaves the traveller at the stop after its last position. */
+function getWaitingStop({ stops, disruption }) {
+  return disruption === 'cancelled' ? stops.find((stop) => !stop.isDepartureReported) : stops[0];
+}
+
 function getRideProgress(ride, now) {
   const passedStopCount = ride.stops.map((stop) => stop.isPassed).lastIndexOf(true) + 1;
   const isOnBoard = ride.canBoard && passedStopCount > 0;
   const nextStop = isOnBoard
     ? (ride.stops.slice(passedStopCount).find((stop) => !stop.skipped) ?? ride.alightingStop)
-    : ride.stops[0];
+    : getWaitingStop(ride);
   const lastPassedIndex = isOnBoard ? Math.min(passedStopCount, ride.stops.length - 1) - 1 : -1;
   const delayMinutes = getDelayMinutes(nextStop.plannedDepartAt, nextStop.departAt);
   return {

@@ -1,7 +1,7 @@
 import { decodeShape, getDistanceMeters } from '../geometry.js';
 import { hasFreshPosition } from './vehicleRides.js';
 
-function findNearestIndex(points, target) {
+export function findNearestIndex(points, target) {
   const distances = points.map((point) => getDistanceMeters(point, target));
   return distances.indexOf(Math.min(...distances));
 }

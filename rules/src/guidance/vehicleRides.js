@@ -66,13 +66,17 @@ function createVehicleRide({ legs, walkBefore }, now) {
   const departureStops = legs.flatMap((leg) => getDepartureStops(leg, now));
   const penultimateStop = departureStops.filter((stop) => !stop.skipped).pop();
   const alightingStop = getAlightingStop(lastLeg, penultimateStop, now);
+  // Where the vehicle stops next if it skips the alighting stop.
+  const onwardStops = lastLeg.onwardStop
+    ? [{ ...lastLeg.onwardStop, leg: lastLeg, isPassed: false }]
+    : [];
   const boardingDisruption = getBoardingDisruption(firstLeg);
   return {
     legs,
     firstLeg,
     lastLeg,
     walkBefore,
-    stops: [...departureStops, alightingStop],
+    stops: [...departureStops, alightingStop, ...onwardStops],
     penultimateStop,
     alightingStop,
     canBoard: boardingDisruption === null,
@@ -93,4 +97,13 @@ export function getVehicleRides(journey, now) {
     else if (isRide(leg)) legGroups.push({ legs: [leg], walkBefore });
   });
   return legGroups.map((legGroup) => createVehicleRide(legGroup, now));
+}
+
+/** A cancelled trip reports no position, so its leg keeps the last one from `previousJourney`. */
+export function mergeLiveJourney(previousJourney, liveJourney) {
+  const legs = liveJourney.legs.map((leg) => {
+    const previousLeg = previousJourney.legs.find(({ tripId }) => tripId === leg.tripId);
+    return leg.cancelled && previousLeg ? { ...leg, live: previousLeg.live } : leg;
+  });
+  return { ...liveJourney, id: previousJourney.id, legs };
 }

@@ -2,9 +2,7 @@ import { isRide } from '@perron/rules/journeys';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import LegNotices from '../../components/journey/LegNotices';
-import PlatformSign from '../../components/journey/PlatformSign';
 import ListGroup from '../../components/ListGroup';
-import ListRow from '../../components/ListRow';
 import {
   describeAlert,
   describeArrival,
@@ -12,12 +10,12 @@ import {
   describeWalk,
 } from '../../guidance/describeAlert';
 import { useFormatters } from '../../i18n/useFormatters';
-import ModeCircle from './ModeCircle';
+import StepRow from './StepRow';
 
 /** What follows the current ride: its new arrival platform, the later rides and the last walk. */
 export default function NextSteps({ trip: { journey, progress, dueAlerts } }) {
   const { t } = useTranslation();
-  const { formatTime } = useFormatters();
+  const { formatDistance, formatTime } = useFormatters();
   const platformAlerts = dueAlerts.filter((alert) => alert.type === 'arrivalPlatform');
   const laterRides = progress.rides.slice(1);
   const lastLeg = journey.legs[journey.legs.length - 1];
@@ -26,29 +24,28 @@ export default function NextSteps({ trip: { journey, progress, dueAlerts } }) {
   return (
     <ListGroup>
       {platformAlerts.map((alert) => (
-        <ListRow
+        <StepRow
           key={alert.id}
           icon="swap-horizontal"
-          tone="warning"
+          color="accent"
           title={t('guidance.platformChange')}
           subtitle={describeAlert(alert).body}
-          trailing={
-            <PlatformSign large platform={alert.platform} plannedPlatform={alert.plannedPlatform} />
-          }
+          platform={alert.platform}
+          plannedPlatform={alert.plannedPlatform}
         />
       ))}
       {laterRides.map(({ firstLeg: leg, lastLeg: arrivalLeg }) => (
         <View key={leg.tripId}>
-          <ListRow
-            leading={<ModeCircle mode={leg.mode} />}
+          <StepRow
+            icon={leg.mode}
+            color={leg.mode}
             title={t('guidance.nextRide', {
               line: describeLine(leg),
               time: formatTime(leg.departAt),
             })}
             subtitle={describeArrival(arrivalLeg)}
-            trailing={
-              <PlatformSign large platform={leg.platform} plannedPlatform={leg.plannedPlatform} />
-            }
+            platform={leg.platform}
+            plannedPlatform={leg.plannedPlatform}
           />
           {leg.notices.length > 0 && (
             <View style={styles.notices}>
@@ -57,7 +54,14 @@ export default function NextSteps({ trip: { journey, progress, dueAlerts } }) {
           )}
         </View>
       ))}
-      {!isRide(lastLeg) && <ListRow icon="walk" title={describeWalk(lastLeg)} />}
+      {!isRide(lastLeg) && (
+        <StepRow
+          icon="walk"
+          color="primary"
+          title={describeWalk(lastLeg)}
+          subtitle={formatDistance(lastLeg.distanceMeters)}
+        />
+      )}
     </ListGroup>
   );
 }

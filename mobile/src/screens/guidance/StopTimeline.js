@@ -3,7 +3,6 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import ModePin from '../../components/map/ModePin';
 import Typography from '../../components/Typography';
-import { useFormatters } from '../../i18n/useFormatters';
 import StopRow from './StopRow';
 import TimelineStop from './TimelineStop';
 
@@ -12,16 +11,12 @@ const MAX_PASSED_STOP_COUNT = 3;
 
 export default function StopTimeline({ ride, lastPassedIndex, now }) {
   const { t } = useTranslation();
-  const { formatTime } = useFormatters();
   const { mode } = ride.firstLeg;
   const vehicleRow = (
     <StopRow
       mode={mode}
-      time={
-        <Typography variant="detail" weight="semibold" color="infoText" tabular>
-          {formatTime(now)}
-        </Typography>
-      }
+      instant={now}
+      timeColor="infoText"
       marker={<ModePin round mode={mode} />}
       lineAbove="passed"
       lineBelow="ahead"

@@ -4,15 +4,13 @@ import PlatformSign from '../../components/journey/PlatformSign';
 import StopDot from '../../components/map/StopDot';
 import Tag from '../../components/Tag';
 import Typography from '../../components/Typography';
-import { useFormatters } from '../../i18n/useFormatters';
 import StopRow from './StopRow';
 
 export default function TimelineStop({ ride, stop, isPassed }) {
   const { t } = useTranslation();
-  const { formatTime } = useFormatters();
   const { mode, platform, plannedPlatform } = ride.firstLeg;
   const isBoarding = stop === ride.stops[0];
-  const isAlighting = stop === ride.alightingStop;
+  const isAlighting = stop === ride.stops[ride.stops.length - 1];
   const isEmphasized = (isBoarding || isAlighting) && !isPassed;
   const lineState = isPassed ? 'passed' : 'ahead';
   const textProps = {
@@ -26,11 +24,8 @@ export default function TimelineStop({ ride, stop, isPassed }) {
       mode={mode}
       lineAbove={isBoarding ? 'none' : lineState}
       lineBelow={isAlighting ? 'none' : lineState}
-      time={
-        <Typography tabular variant="detail" {...textProps}>
-          {formatTime(stop.arriveAt)}
-        </Typography>
-      }
+      instant={stop.arriveAt}
+      timeColor={textProps.color}
       marker={
         <View style={isPassed && styles.passed}>
           <StopDot large={isEmphasized} color={isAlighting ? 'accentIcon' : mode} />
