@@ -2,6 +2,7 @@ import NetInfo from '@react-native-community/netinfo';
 import { render, screen, waitFor } from '@testing-library/react-native';
 import * as SplashScreen from 'expo-splash-screen';
 import { AppRegistry } from 'react-native';
+import { queryClient } from '@perron/mobile/src/api/queryClient';
 import '../support/nativeNotifications';
 
 jest.mock('expo-constants', () => {
@@ -13,6 +14,9 @@ jest.mock('expo-splash-screen');
 // These libraries require their native modules on import.
 jest.mock('@react-native-community/datetimepicker', () => 'DateTimePicker');
 jest.mock('react-native-maps', () => 'MapView');
+
+// Each cache entry has a five-minute timer, which would keep Jest from exiting.
+afterAll(() => queryClient.clear());
 
 function loadRootComponent() {
   const registerComponent = jest.spyOn(AppRegistry, 'registerComponent');
