@@ -74,6 +74,12 @@ describe('mergeStationRegister', () => {
     assert.deepEqual(mergeEntry(null, null), []);
   });
 
+  it('reads a station across the border', () => {
+    const entry = { stopplacecode: 'DE:S:8000001', accessibility: { wheelchairaccess: 'true' } };
+    const { stops } = mergeStationRegister(createTable(), stationRegisterSchema.parse([entry]));
+    assert.equal(stops[0].stationCode, '8000001');
+  });
+
   it('keeps entries by stop id', () => {
     const table = createTable({ stops: [{ stopId: 'park', accessible: true }] });
     assert.deepEqual(mergeEntry(null, null, table), table.stops);

@@ -1,6 +1,7 @@
 import { z } from 'zod';
 
-const STATION_CODE_PREFIX = 'NL:S:';
+// `NL:S:`, or another country's prefix for a station across the border.
+const STATION_CODE_PREFIX = /^[A-Z]{1,3}:S:(?=.)/;
 
 const registerValue = z
   .union([z.boolean(), z.enum(['true', 'false', 'partial', 'unknown'])])
@@ -11,7 +12,7 @@ const registerValue = z
 export const stationRegisterSchema = z
   .array(
     z.object({
-      stopplacecode: z.string().trim().startsWith(STATION_CODE_PREFIX),
+      stopplacecode: z.string().trim().regex(STATION_CODE_PREFIX),
       stopplacestatus: z.string().trim().nullish(),
       accessibility: z
         .object({
@@ -34,7 +35,7 @@ function convertEntry({ stopplacecode, accessibility }) {
   const hasSteps = ['false', 'partial'].includes(accessibility.stepfreeaccess);
   const accessible = accessibility.wheelchairaccess === 'true' && !hasSteps;
   return {
-    stationCode: stopplacecode.slice(STATION_CODE_PREFIX.length),
+    stationCode: stopplacecode.replace(STATION_CODE_PREFIX, ''),
     accessible,
     needsAssistance: accessible && accessibility.levelaccessintovehicle !== 'true',
   };

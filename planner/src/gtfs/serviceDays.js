@@ -1,7 +1,6 @@
-import { fromZonedTime } from 'date-fns-tz';
-import { addCalendarDays } from '@perron/rules/dutchTime';
+import { fromZonedTime } from 'date-fns-tz/fromZonedTime';
 import { SECONDS_PER_DAY } from './constants.js';
-import { MILLISECONDS_PER_DAY } from './fields.js';
+import { formatEpochDay, MILLISECONDS_PER_DAY } from './fields.js';
 
 // Time zone conversion is too slow for a search's inner loops.
 const dayOriginsByFeed = new WeakMap();
@@ -18,7 +17,7 @@ export function isTripRunning(feed, tripIndex, dayIndex) {
 }
 
 export function getServiceDate(feed, dayIndex) {
-  return addCalendarDays(feed.firstDate, dayIndex);
+  return formatEpochDay(Date.parse(feed.firstDate) / MILLISECONDS_PER_DAY + dayIndex);
 }
 
 /** Returns the day index of `date` (`yyyy-MM-dd`), which may lie outside the feed. */

@@ -29,6 +29,13 @@ function describeIntermediateStop(feed, call) {
   };
 }
 
+/** Returns the first stop at which the traveller can get off if theirs is skipped, or null. */
+function describeOnwardStop(feed, ride) {
+  if (!getAlightingCall(ride).skipped) return null;
+  const onwardCall = ride.run.calls.slice(ride.toPosition + 1).find((call) => !call.skipped);
+  return onwardCall ? describeIntermediateStop(feed, onwardCall) : null;
+}
+
 function describeLiveState({ run: { liveTrip }, fromPosition, toPosition }) {
   if (liveTrip === null) return null;
   const departedPosition = liveTrip.vehicle?.departedPosition ?? null;
@@ -71,6 +78,7 @@ export function createRideLeg(network, details) {
     plannedArriveAt: formatInstant(alighting.plannedArrival),
     stopCount: calls.length - 1,
     stops: calls.slice(1, -1).map((call) => describeIntermediateStop(feed, call)),
+    onwardStop: describeOnwardStop(feed, ride),
     distanceMeters: alighting.meters - boarding.meters,
     shape: encodeShape(getPathPoints(feed, calls)),
     accessible: run.accessible && Object.values(doors).every(isDoorAccessible),

@@ -23,6 +23,7 @@ export function createWalkLeg({ walkRouter }, walk, wheelchair) {
     plannedArriveAt: formatInstant(plannedDeparture + seconds),
     stopCount: 0,
     stops: [],
+    onwardStop: null,
     distanceMeters: walk.distanceMeters,
     shape: encodeShape(path.points),
     estimated: path.estimated,

@@ -158,6 +158,10 @@ describe('the vehicle will skip the alighting stop', () => {
     );
   });
 
+  it('names the next stop to get off at', () => {
+    assert.equal(reopenJourney(live, toEast.id, NOW).legs[0].onwardStop.label, 'South');
+  });
+
   it('plans another train', () => {
     assert.equal(describeRides(findFirstJourney(live, 'north', 'mid')), 'IC 08:40-09:00');
   });
