@@ -1,5 +1,6 @@
 import { createIntegerKey } from './columns.js';
 import { NONE } from './constants.js';
+import { getStationIndex } from './feedAccess.js';
 import { matchShape, measureStops } from './matchShape.js';
 
 const CALL_COLUMN_TYPES = {
@@ -20,7 +21,8 @@ export class StopListBuilder {
   #callStarts = [0];
   #calls = Object.fromEntries(Object.keys(CALL_COLUMN_TYPES).map((name) => [name, []]));
 
-  constructor({ stops, shapes, report }) {
+  constructor({ routes, stops, shapes, report }) {
+    this.routes = routes;
     this.stops = stops;
     this.shapes = shapes;
     this.report = report;
@@ -61,12 +63,18 @@ export class StopListBuilder {
     return matches;
   }
 
+  /** Trains are measured between stations, so that changing platforms cannot shorten a fare. */
+  #getFarePoint(routeIndex, stopIndex) {
+    const { stops, routes } = this;
+    const isTrain = routes[routeIndex].mode === 'train';
+    const index = isTrain ? getStationIndex({ stops }, stopIndex) : stopIndex;
+    return { lat: stops.lats[index], lon: stops.lons[index] };
+  }
+
   #add(template, stopTimes) {
-    const { lats, lons } = this.stops;
-    const points = stopTimes.map(({ stopIndex }) => ({
-      lat: lats[stopIndex],
-      lon: lons[stopIndex],
-    }));
+    const points = stopTimes.map(({ stopIndex }) =>
+      this.#getFarePoint(template.routeIndex, stopIndex),
+    );
     const matches = this.#matchShape(template, points);
     const meters = measureStops(points, matches);
     const stopListIndex = this.#routeIndices.push(template.routeIndex) - 1;

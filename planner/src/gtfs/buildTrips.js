@@ -31,8 +31,16 @@ function compareTrips(first, second) {
 }
 
 /** Combines templates, stop times and frequencies into the feed's deduplicated trip tables. */
-export function buildTrips({ templates, getStopTimes, frequencies, stops, shapes, report }) {
-  const stopListBuilder = new StopListBuilder({ stops, shapes, report });
+export function buildTrips({
+  templates,
+  getStopTimes,
+  frequencies,
+  routes,
+  stops,
+  shapes,
+  report,
+}) {
+  const stopListBuilder = new StopListBuilder({ routes, stops, shapes, report });
   const pool = new TimeOffsetPool();
   const records = [];
 

@@ -18,7 +18,7 @@ import { readTransfers } from './readTransfers.js';
 import { readTrips } from './readTrips.js';
 import { openZipSource } from './zipSource.js';
 
-async function readTripTables(input, { stops, ...indices }) {
+async function readTripTables(input, { routes, stops, ...indices }) {
   const { report } = input;
   const headsigns = new Interner();
   const tripTable = await readTrips(input, { ...indices, headsigns });
@@ -30,7 +30,15 @@ async function readTripTables(input, { stops, ...indices }) {
     templateIndices,
     headsigns,
   });
-  const tables = buildTrips({ templates, getStopTimes, frequencies, stops, shapes, report });
+  const tables = buildTrips({
+    templates,
+    getStopTimes,
+    frequencies,
+    routes,
+    stops,
+    shapes,
+    report,
+  });
   report.assertFewSkips('trips.txt', tripTable.tripRowCount);
   return { ...tables, shapes, headsigns: headsigns.values, stopTimeCount };
 }
@@ -56,7 +64,11 @@ async function readSource(source) {
   const { stops, stopIndices } = await readStops(input);
   const { serviceIndices, ...calendar } = await readServices(input);
   const indices = { routeIndices, stopIndices, serviceIndices };
-  const { stopTimeCount, ...tripTables } = await readTripTables(input, { stops, ...indices });
+  const { stopTimeCount, ...tripTables } = await readTripTables(input, {
+    routes,
+    stops,
+    ...indices,
+  });
 
   const feed = { timeZone, ...calendar, agencies, routes, stops, ...tripTables };
   const { transfers, seatRules } = await readTransfers(input, {

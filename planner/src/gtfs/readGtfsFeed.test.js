@@ -120,6 +120,11 @@ describe('shapes', () => {
     assert.deepEqual(listKilometres(feed, 'loop1'), ['0.0', '3.5', '4.1', '5.8', '9.2']);
   });
 
+  it('measures trains from every platform of a station alike', async () => {
+    const feed = await readGtfsTables(replaceText('52.4002', '52.403'));
+    assert.deepEqual(listKilometres(feed, 'ic2'), ['0.0', '22.2', '44.5']);
+  });
+
   it('measures straight lines when the shape lies elsewhere', async () => {
     const feed = await readGtfsTables(addShape(['53,6', '53,7']));
     assert.deepEqual(listKilometres(feed, 'loop1'), ['0.0', '3.5', '4.1', '4.8', '8.3']);
