@@ -6,7 +6,7 @@ import { MAX_RIDE_COUNT, UNREACHED } from '../limits.js';
 import { getScratchArray } from '../scratchArrays.js';
 import { scanLines } from './scanLines.js';
 
-function createPass(space, criterion, ridesBeforeLines, maxCost) {
+function createPass(space, criterion, reach, maxCost) {
   const { stopCount, lineCount } = space.network;
   const slotCount = criterion.model.groupCount * stopCount;
   const createCosts = (name) =>
@@ -19,8 +19,9 @@ function createPass(space, criterion, ridesBeforeLines, maxCost) {
     callDistances: criterion.callDistances,
     costPerWalkSecond: criterion.costPerWalkSecond,
     maxCost,
-    ridesBeforeLines,
-    // A line is scanned only if the rides before it and those after it fit into one journey.
+    ridesBeforeLines: reach.ridesBeforeLines,
+    ridesBeforeStops: reach.ridesBeforeStops,
+    // A boarding counts only if the rides before it and those after it fit into one journey.
     maxRidesBefore: MAX_RIDE_COUNT - 1,
     beforeBoarding: createCosts('beforeBoarding'),
     afterAlighting: createCosts('afterAlighting'),
@@ -56,9 +57,9 @@ function scanFootpaths(pass) {
  * by `getRideOffset`. Bounds above `maxCost` are Infinity. The arrays stay valid until the next
  * call with the same `name`.
  */
-export function computeLowerBounds(space, criterion, ridesBeforeLines, maxCost) {
+export function computeLowerBounds(space, criterion, reach, maxCost) {
   const { network } = space;
-  const pass = createPass(space, criterion, ridesBeforeLines, maxCost);
+  const pass = createPass(space, criterion, reach, maxCost);
   const createBounds = (name, bySlot) => {
     const length = MAX_RIDE_COUNT * network.stopCount;
     return { bySlot, byRide: getScratchArray(`${criterion.name}.${name}`, Float32Array, length) };

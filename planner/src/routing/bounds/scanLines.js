@@ -9,7 +9,7 @@ function lowerBoardingBound(pass, slot, cost) {
 
 /** Scans from `startCall` back to the first call, and returns the bound for being on board there. */
 function scanAtRate(pass, line, startCall, rate, seatedCost) {
-  const { callDistances, afterAlighting, minAccess } = pass;
+  const { callDistances, afterAlighting, minAccess, ridesBeforeStops, maxRidesBefore } = pass;
   const { callStops, boardAccess, alightAccess, callStarts, lineStarts, stopCount } = pass.network;
   const { costPerMeter, baseCost, supplement } = rate;
   const groupOffset = rate.group * stopCount;
@@ -20,7 +20,7 @@ function scanAtRate(pass, line, startCall, rate, seatedCost) {
   for (let call = startCall; call >= firstCall; call--) {
     const stop = callStops[call];
     const distanceCost = costPerMeter * callDistances[call];
-    if (boardAccess[call] >= minAccess) {
+    if (ridesBeforeStops[stop] <= maxRidesBefore && boardAccess[call] >= minAccess) {
       const cost = throughCost - distanceCost + supplement;
       if (groupOffset > 0) lowerBoardingBound(pass, groupOffset + stop, cost);
       lowerBoardingBound(pass, stop, cost + baseCost);

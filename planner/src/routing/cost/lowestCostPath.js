@@ -11,6 +11,8 @@ import { LabelBags } from './LabelBags.js';
 
 // Costs that round to the same integer tie. The excess over 0.5 covers the bounds' 32-bit floats.
 const ROUNDING_MARGIN = 0.6;
+// Bounds the time and memory of one search on an extremely dense network.
+const MAX_LABEL_COUNT = 600_000;
 
 function comparePaths(first, second) {
   return (
@@ -62,7 +64,8 @@ function searchLabels(corridor, options) {
   };
   for (const boarding of listFirstBoardings(space, window)) boardFirstRun(search, boarding);
 
-  while (queue.length > 0 && queue.peekValue() <= search.maxCost) {
+  for (let poppedCount = 0; poppedCount + queue.length < MAX_LABEL_COUNT; poppedCount++) {
+    if (queue.length === 0 || queue.peekValue() > search.maxCost) break;
     const entry = queue.pop();
     if (entry.bags.isReplacedById[entry.id]) continue;
     if (entry.bags === search.readyBags) {
@@ -85,11 +88,11 @@ function exceedsLocalWindow(network, path) {
   return false;
 }
 
-function createSearchOptions({ space, ridesBeforeLines }, model, maxCost) {
+function createSearchOptions({ space, reach }, model, maxCost) {
   const callDistances = space.network.callMeters;
   const criterion = { name: 'cost', model, callDistances, costPerWalkSecond: 0 };
   const maxBound = maxCost + ROUNDING_MARGIN + Math.max(...model.maxSavings);
-  const costBounds = computeLowerBounds(space, criterion, ridesBeforeLines, maxBound);
+  const costBounds = computeLowerBounds(space, criterion, reach, maxBound);
   return { model, costBounds, maxCost };
 }
 
@@ -100,7 +103,7 @@ export function findCheapestPath(corridor, model, maxCents) {
   // So if the best path of that search keeps to the window, it is also the best under the window.
   const path = searchLabels(corridor, options);
   if (!path || !exceedsLocalWindow(corridor.space.network, path)) return path;
-  return searchLabels(corridor, { ...options, hasLocalWindow: true });
+  return searchLabels(corridor, { ...options, hasLocalWindow: true }) ?? path;
 }
 
 /** Returns the path with the lowest CO₂ score, or null when all score more than `maxScore`. */

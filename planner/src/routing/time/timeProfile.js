@@ -1,7 +1,7 @@
 import { findLowerBound } from '../../collections/binarySearch.js';
 import { createRate } from '../../fares/rates.js';
 import { isPatternUsable } from '../boardings.js';
-import { countRidesBeforeLines } from '../bounds/lineReach.js';
+import { computeReach } from '../bounds/reach.js';
 import { computeLowerBounds } from '../bounds/lowerBounds.js';
 import {
   FIRST_JOURNEY_LOOKAHEAD_SECONDS,
@@ -28,21 +28,22 @@ function hasRunInPeriod(space, pattern, start, end) {
 }
 
 /** Marks the lines with no run under way from `start` to `end` as out of reach. */
-function excludeIdleLines(space, ridesBeforeLines, start, end) {
+function excludeIdleLines(space, reach, start, end) {
   const { lineStarts } = space.network;
-  return ridesBeforeLines.map((rideCount, line) => {
+  const ridesBeforeLines = reach.ridesBeforeLines.map((rideCount, line) => {
     for (let pattern = lineStarts[line]; pattern < lineStarts[line + 1]; pattern++) {
       if (hasRunInPeriod(space, pattern, start, end)) return rideCount;
     }
     return MAX_RIDE_COUNT;
   });
+  return { ...reach, ridesBeforeLines };
 }
 
-function computeTimeBounds(space, ridesBeforeLines) {
+function computeTimeBounds(space, reach) {
   const model = { groupCount: 1, ratesByRoute: space.timetable.feed.routes.map(() => TIME_RATES) };
   const callDistances = space.network.callMinSeconds;
   const criterion = { name: 'time', model, callDistances, costPerWalkSecond: 1 };
-  return computeLowerBounds(space, criterion, ridesBeforeLines, Infinity);
+  return computeLowerBounds(space, criterion, reach, Infinity);
 }
 
 function getMaxDurationOf(paths) {
@@ -112,8 +113,8 @@ function searchWindow(space, firstPath, timeBounds) {
  * `corridor` holds the limits within which the search by cost stays.
  */
 export function findTimeProfile(space) {
-  const ridesBeforeLines = countRidesBeforeLines(space);
-  const timeBounds = computeTimeBounds(space, ridesBeforeLines);
+  const reach = computeReach(space);
+  const timeBounds = computeTimeBounds(space, reach);
   const firstPath = findFirstPathWithBounds(space, timeBounds);
   if (!firstPath) return null;
   const { window, paths } = searchWindow(space, firstPath, timeBounds);
@@ -127,12 +128,7 @@ export function findTimeProfile(space) {
     window,
     maxDuration,
     timeBounds,
-    ridesBeforeLines: excludeIdleLines(
-      space,
-      ridesBeforeLines,
-      window.start,
-      window.end + maxDuration,
-    ),
+    reach: excludeIdleLines(space, reach, window.start, window.end + maxDuration),
   };
   return { paths, nextPaths, corridor };
 }

@@ -3,14 +3,14 @@ import { MAX_RIDE_COUNT, UNREACHED } from '../limits.js';
 import { getScratchArray } from '../scratchArrays.js';
 
 function rideLine(search, boardCall, rideCount) {
-  const { firstBoardCalls, ridesBefore, alightStops } = search;
+  const { firstBoardCalls, ridesBeforeLines, alightStops } = search;
   const { callLines, callStops, callStarts, lineStarts, nextLines } = search.network;
   const line = callLines[boardCall];
   if (boardCall >= firstBoardCalls[line] || !search.usableLines[line]) return;
 
   const lastCall = Math.min(firstBoardCalls[line], callStarts[lineStarts[line] + 1] - 1);
   firstBoardCalls[line] = boardCall;
-  ridesBefore[line] = Math.min(ridesBefore[line], rideCount);
+  ridesBeforeLines[line] = Math.min(ridesBeforeLines[line], rideCount);
   for (let call = boardCall + 1; call <= lastCall; call++) alightStops.add(callStops[call]);
   for (let index = nextLines.starts[line]; index < nextLines.starts[line + 1]; index++) {
     rideLine(search, callStarts[lineStarts[nextLines.values[index]]], rideCount);
@@ -23,6 +23,7 @@ function boardLines(search, firstMember, rideCount) {
   const { starts, values: calls } = network.boardCallsByStop;
   for (let member = firstMember; member < boardStops.size; member++) {
     const stop = boardStops.members[member];
+    search.ridesBeforeStops[stop] = rideCount;
     for (let index = starts[stop]; index < starts[stop + 1]; index++) {
       const call = calls[index];
       if (call < firstBoardCalls[network.callLines[call]]) rideLine(search, call, rideCount);
@@ -40,14 +41,15 @@ function followFootpaths({ network, alightStops, boardStops }, firstMember) {
 }
 
 /**
- * Returns by line the fewest rides that precede boarding it, ignoring the clock. A line that the
- * traveller cannot reach or use gets MAX_RIDE_COUNT. This breadth-first search visits a call once.
+ * Returns the fewest rides that precede boarding each line and at each stop, ignoring the clock.
+ * What the traveller cannot reach gets MAX_RIDE_COUNT. This breadth-first search visits a call once.
  */
-export function countRidesBeforeLines({ network, usableLines, sourceWalks }) {
+export function computeReach({ network, usableLines, sourceWalks }) {
   const search = {
     network,
     usableLines,
-    ridesBefore: new Uint8Array(network.lineCount).fill(MAX_RIDE_COUNT),
+    ridesBeforeStops: new Uint8Array(network.stopCount).fill(MAX_RIDE_COUNT),
+    ridesBeforeLines: new Uint8Array(network.lineCount).fill(MAX_RIDE_COUNT),
     firstBoardCalls: getScratchArray('firstBoardCalls', Int32Array, network.lineCount, UNREACHED),
     boardStops: new IndexSet('boardStops', network.stopCount),
     alightStops: new IndexSet('alightStops', network.stopCount),
@@ -61,5 +63,5 @@ export function countRidesBeforeLines({ network, usableLines, sourceWalks }) {
     boardedCount = search.boardStops.size;
     followFootpaths(search, alightedCount);
   }
-  return search.ridesBefore;
+  return { ridesBeforeLines: search.ridesBeforeLines, ridesBeforeStops: search.ridesBeforeStops };
 }
