@@ -1,3 +1,4 @@
+import { act, fireEvent, screen } from '@testing-library/react-native';
 import { apiClient } from '@perron/mobile/src/api/client';
 import { queryClient } from '@perron/mobile/src/api/queryClient';
 import { getGuidance } from '@perron/mobile/src/guidance/guidance';
@@ -13,6 +14,7 @@ import {
   parseTime,
 } from '@perron/rules/guidance/testJourneys';
 import { createFakeDevice } from './support/fakeDevice';
+import { renderApp } from './support/renderApp';
 
 const CALLS = 'A 08:00, B 08:10, C 08:14';
 const GET_OFF_TITLE = 'Get off at the next stop';
@@ -53,36 +55,36 @@ function createLockedPhone() {
   return { device, deliveredTitles, advanceTo, wakeAt };
 }
 
-let phone;
-let serverState;
-
-function setServerRide(overrides) {
-  serverState.journey = createJourney(createRide(CALLS, overrides));
-}
-
-beforeEach(async () => {
-  jest.useFakeTimers();
-  serverState = { journey: createJourney(createRide(CALLS)), tickets: [], isReachable: true };
-  apiClient.defaults.adapter = async () => {
-    if (!serverState.isReachable) throw new Error('Network Error');
-    return { status: 200, headers: {}, data: serverState };
-  };
-  phone = createLockedPhone();
-  setDeviceClock(phone.device.clock);
-  await getGuidance(phone.device).start(serverState.journey);
-});
-
-afterEach(async () => {
-  await getGuidance(phone.device).end();
-  queryClient.clear();
-  [useAuthStore, useClockStore, useTicketStore].forEach((store) =>
-    store.setState(store.getInitialState()),
-  );
-  jest.useRealTimers();
-  expect(phone.device.crashReports.captureError).not.toHaveBeenCalled();
-});
-
 describe('guidance on a locked phone', () => {
+  let phone;
+  let serverState;
+
+  function setServerRide(overrides) {
+    serverState.journey = createJourney(createRide(CALLS, overrides));
+  }
+
+  beforeEach(async () => {
+    jest.useFakeTimers();
+    serverState = { journey: createJourney(createRide(CALLS)), tickets: [], isReachable: true };
+    apiClient.defaults.adapter = async () => {
+      if (!serverState.isReachable) throw new Error('Network Error');
+      return { status: 200, headers: {}, data: serverState };
+    };
+    phone = createLockedPhone();
+    setDeviceClock(phone.device.clock);
+    await getGuidance(phone.device).start(serverState.journey);
+  });
+
+  afterEach(async () => {
+    await getGuidance(phone.device).end();
+    queryClient.clear();
+    [useAuthStore, useClockStore, useTicketStore].forEach((store) =>
+      store.setState(store.getInitialState()),
+    );
+    jest.useRealTimers();
+    expect(phone.device.crashReports.captureError).not.toHaveBeenCalled();
+  });
+
   test('alerts at the wake on which the vehicle has left the stop before', async () => {
     setServerRide({ live: createLiveState('08:10', 1) });
 
@@ -206,4 +208,17 @@ describe('guidance on a locked phone', () => {
 
     expect(useGuidanceStore.getState().journey).toBeNull();
   });
+});
+
+test('after a cold start offline, Live trip shows the last known delay and its age', async () => {
+  const ride = createRide(CALLS, { delayMinutes: 6, live: createLiveState('08:07', 0) });
+  useGuidanceStore.setState({ journey: createJourney(ride) });
+  const { device } = await renderApp({ now: formatInstant('08:17') });
+
+  fireEvent.press(screen.getByRole('button', { name: /^Live trip/ }));
+
+  expect(await screen.findByText('6 min late')).toBeOnTheScreen();
+  expect(screen.getByText('Updated 10 min ago')).toBeOnTheScreen();
+  expect(screen.queryByText('Live')).toBeNull();
+  await act(getGuidance(device).end);
 });
