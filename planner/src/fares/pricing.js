@@ -5,6 +5,7 @@ import {
   getStaySeatedCost,
   getStaySeatedSupplement,
   LOCAL_TRANSFER_WINDOW_SECONDS,
+  roundCost,
 } from './rates.js';
 
 /** Returns the lowest unrounded total after `ride` at `rate`, given the totals before it. */
@@ -33,7 +34,7 @@ function getRideCosts(model, rides) {
     const isExpired =
       index > 0 && ride.departure - rides[index - 1].arrival > LOCAL_TRANSFER_WINDOW_SECONDS;
     totals = rates.map((rate) => addRideCost(totals, rate, ride, isExpired));
-    const share = Math.round(Math.min(...totals.map(({ cost }) => cost))) - roundedTotal;
+    const share = roundCost(Math.min(...totals.map(({ cost }) => cost))) - roundedTotal;
     roundedTotal += share;
     return share;
   });
@@ -75,7 +76,7 @@ export function priceDistance(fareTable, { operatorId, mode, distanceMeters }) {
   const rates = operator ? createOperatorRates(operator, mode) : [];
   if (rates.length === 0) return null;
   const costs = rates.map((rate) => rate.baseCost + rate.costPerMeter * distanceMeters);
-  return Math.round(Math.min(...costs));
+  return roundCost(Math.min(...costs));
 }
 
 /** Returns `{ id, name }` of the route's operator in `fareTable`, else of its GTFS agency. */

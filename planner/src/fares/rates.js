@@ -8,7 +8,15 @@ export const LOCAL_GROUP = 1;
 export const FIRST_RAIL_GROUP = 2;
 export const LOCAL_TRANSFER_WINDOW_SECONDS = 35 * 60;
 
+/** Covers the floating-point noise between equal costs that were summed in another order. */
+export const COST_EPSILON = 1e-6;
+
 const LOCAL_MODES = ['bus', 'tram', 'metro'];
+
+/** Rounds half up, also where noise leaves a sum just below the half. */
+export function roundCost(cost) {
+  return Math.round(cost + COST_EPSILON);
+}
 
 /** `exitCost` is due on leaving the group after this rate. Only mirrored models have one. */
 export function createRate(fields) {

@@ -144,15 +144,14 @@ describe('the search, against a brute force on random networks', () => {
 
   it('includes the cheapest journey', () => {
     assertSameOptimum(
-      (journey, network) => Math.round(getPriceCents(network, journey.rides)),
+      (journey, network) => getPriceCents(network, journey.rides),
       (itinerary) => itinerary.priceCents ?? Infinity,
     );
   });
 
   it('includes the greenest journey, counting 2% for each transfer', () => {
     assertSameOptimum(
-      (journey, network) =>
-        Math.round(getCo2Grams(network, journey.rides)) * 1.02 ** journey.transfers,
+      (journey, network) => getCo2Grams(network, journey.rides) * 1.02 ** journey.transfers,
       (itinerary) => itinerary.co2Grams * 1.02 ** itinerary.transfers,
     );
   });

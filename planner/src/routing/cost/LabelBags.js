@@ -1,4 +1,4 @@
-import { LOCAL_GROUP } from '../../fares/rates.js';
+import { COST_EPSILON, LOCAL_GROUP } from '../../fares/rates.js';
 
 // A bag is a flat array of numbers, FIELD_COUNT for each label. Dominance checks take most of the
 // search's time, and reading adjacent numbers is several times as fast as following objects.
@@ -11,9 +11,6 @@ const GROUP = 5;
 const LAST_ARRIVAL = 6;
 const LABEL_ID = 7;
 const FIELD_COUNT = 8;
-
-// Equal distances that are summed in another order differ by floating-point noise.
-const COST_EPSILON = 1e-6;
 
 /** Pareto sets of labels, by an integer key. */
 export class LabelBags {

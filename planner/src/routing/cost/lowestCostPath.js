@@ -1,7 +1,7 @@
 // A multi-criteria label search on departure, arrival, ride count and one cost. Labels are expanded
 // in order of cost plus lower bound (A*), so only those that could beat the best path are visited.
 import FlatQueue from 'flatqueue';
-import { LOCAL_GROUP, LOCAL_TRANSFER_WINDOW_SECONDS } from '../../fares/rates.js';
+import { LOCAL_GROUP, LOCAL_TRANSFER_WINDOW_SECONDS, roundCost } from '../../fares/rates.js';
 import { listFirstBoardings } from '../boardings.js';
 import { computeLowerBounds } from '../bounds/lowerBounds.js';
 import { getCo2Score, MAX_RIDE_COUNT } from '../limits.js';
@@ -27,7 +27,7 @@ function recordPath(search, { label, stop }) {
   const { departure, rideCount } = label;
   const arrival = label.arrival + search.space.targetSeconds[stop];
   if (arrival - departure > search.maxDuration) return;
-  const cost = Math.round(label.cost + label.rate.exitCost);
+  const cost = roundCost(label.cost + label.rate.exitCost);
   const path = { lastRide: label, departure, arrival, rideCount, cost };
   if (search.bestPath && comparePaths(path, search.bestPath) >= 0) return;
   search.bestPath = path;

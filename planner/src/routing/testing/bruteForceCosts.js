@@ -2,6 +2,10 @@
 import { getDistanceMeters } from '@perron/rules/geometry';
 import { FARE_TABLE, getCoordinates } from './loadNetwork.js';
 
+function roundHalfUp(value) {
+  return Math.round(Number(value.toFixed(5)));
+}
+
 function getRideKm(network, { trip, from, to }) {
   const points = trip.calls.map((call) =>
     getCoordinates(network.stops.find(({ id }) => id === call.stop)),
@@ -26,10 +30,10 @@ function getDistanceCents({ scale, centsPerKm }, km) {
 
 export function getCo2Grams(network, rides) {
   const getGrams = (ride) => getRideKm(network, ride) * FARE_TABLE.co2GramsPerKm[ride.trip.mode];
-  return rides.reduce((grams, ride) => grams + getGrams(ride), 0);
+  return roundHalfUp(rides.reduce((grams, ride) => grams + getGrams(ride), 0));
 }
 
-/** Returns unrounded cents, or Infinity when a ride has no tariff. */
+/** Returns Infinity when a ride has no tariff. */
 export function getPriceCents(network, rides) {
   let cents = 0;
   let previous = { hasLocalBase: false, railOperator: null, railKm: 0, arrival: 0 };
@@ -62,5 +66,5 @@ export function getPriceCents(network, rides) {
     cents += ride.staySeated && previous.supplement ? 0 : current.supplement;
     previous = current;
   }
-  return cents;
+  return roundHalfUp(cents);
 }
