@@ -13,6 +13,7 @@ const INITIAL_STATE = {
   isOffline: false,
   clockOffsetMs: 0,
   brightnessLevel: 0.6,
+  fontScale: 1,
   vibrationCount: 0,
   isBackgroundActive: false,
 };

@@ -7,6 +7,7 @@ import DatePicker from './DatePicker';
 import { location } from './location';
 import { network } from './network';
 import { notifications } from './notifications';
+import { textScaling } from './textScaling';
 import TimePicker from './TimePicker';
 
 const SECURE_KEY_PREFIX = 'preview.secure.';
@@ -75,6 +76,7 @@ export const previewDevice = {
   browser,
   crashReports: { captureError: async (error) => console.error(error) },
   splashScreen: { hide: async () => document.body.classList.add('app-ready') },
+  textScaling,
   DatePicker,
   TimePicker,
   Map: PreviewMap,

@@ -1,5 +1,8 @@
 import { usePreviewStore } from '../previewStore';
+import ChoiceGroup from './ChoiceGroup';
 import Section from './Section';
+
+const FONT_SCALE_LABELS = { 1: 'Text 100%', 2: 'Text 200%' };
 
 function reinstallApp() {
   localStorage.clear();
@@ -7,7 +10,8 @@ function reinstallApp() {
 }
 
 export default function PhoneSection() {
-  const { isOffline, brightnessLevel, vibrationCount, isBackgroundActive } = usePreviewStore();
+  const { isOffline, fontScale, brightnessLevel, vibrationCount, isBackgroundActive } =
+    usePreviewStore();
   return (
     <Section icon="phone-portrait-outline" title="Phone">
       <div className="panel-buttons">
@@ -25,6 +29,11 @@ export default function PhoneSection() {
           Reinstall app
         </button>
       </div>
+      <ChoiceGroup
+        labels={FONT_SCALE_LABELS}
+        value={String(fontScale)}
+        onChange={(value) => usePreviewStore.setState({ fontScale: Number(value) })}
+      />
       <p>
         Brightness {Math.round(brightnessLevel * 100)}% · Vibrations {vibrationCount} · Background{' '}
         {isBackgroundActive ? 'on' : 'off'}

@@ -12,6 +12,7 @@ import DatePicker from './pickers/DatePicker';
 import TimePicker from './pickers/TimePicker';
 import { secureStore } from './secureStore';
 import { subscribeToForeground } from './subscribeToForeground';
+import { textScaling } from './textScaling';
 
 const VIBRATION_PATTERN_MS = [0, 400, 200, 400];
 
@@ -31,6 +32,7 @@ export function createDevice({ apiUrl, sentryDsn }) {
     brightness,
     browser,
     splashScreen: { hide: () => SplashScreen.hideAsync() },
+    textScaling,
     DatePicker,
     TimePicker,
     Map: PhoneMap,

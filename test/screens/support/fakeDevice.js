@@ -1,4 +1,5 @@
 import { TextInput, View } from 'react-native';
+import { textScaling } from '@perron/mobile/src/device/textScaling';
 
 const AMSTERDAM_CENTRAAL = { lat: 52.3789, lon: 4.9003 };
 
@@ -106,6 +107,7 @@ export function createFakeDevice({
     },
     crashReports: { captureError: createAsyncMock() },
     splashScreen: { hide: createAsyncMock() },
+    textScaling,
     DatePicker: FakePicker,
     TimePicker: FakePicker,
     Map: FakeMap,
