@@ -20,6 +20,8 @@ const DEV_ENVIRONMENT = {
   // Every client of a dev server shares the loopback address.
   REQUESTS_PER_MINUTE: '1000000',
   SIGN_IN_REQUESTS_PER_HOUR: '1000000',
+  // Metro and browsers share the machine, and their load must not cause refusals.
+  MAX_BUSY_MS: '60000',
 };
 
 function rejectDuringStartup(_req, res) {

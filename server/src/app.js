@@ -6,6 +6,7 @@ import { handleErrors, rejectUnknownRoute } from './middlewares/handleErrors.js'
 import { limitRequestRate } from './middlewares/limitRequestRate.js';
 import { logRequests } from './middlewares/logRequests.js';
 import { parseInput } from './middlewares/parseInput.js';
+import { shedLoad } from './middlewares/shedLoad.js';
 import { accountRoutes } from './routes/accountRoutes.js';
 import { adminRoutes } from './routes/adminRoutes.js';
 import { healthRoutes } from './routes/healthRoutes.js';
@@ -41,6 +42,7 @@ export function createApp(context) {
   app.set('trust proxy', context.settings.trustedProxyCount);
   app.use(attachContext(context));
   app.use(logRequests);
+  app.use(shedLoad(context.settings));
   app.use(setSecurityHeaders(context.settings));
   app.use(limitRequestRate(context.settings));
   app.use(compression());

@@ -1,30 +1,28 @@
 import { ApiError } from '../ApiError.js';
 
-const TICK_INTERVAL_MS = 10;
-// One long pause, such as a timetable swap, is no overload.
-const OVERLOAD_TICK_COUNT = 5;
-const MAX_LATE_TICK_COUNT = 2 * OVERLOAD_TICK_COUNT;
+// Even a saturated server serves one request per interval, in case a job is what keeps it busy.
+const ADMISSION_INTERVAL_MS = 20;
 
 /**
- * While the event loop runs late tick after tick, each tick serves requests for
- * `maxEventLoopDelayMs` and refuses the rest with a 503, so that no queue builds up.
+ * Answers 503 once the event loop has not been idle for `maxBusyMs`, until it has caught up.
+ * Event loop delay would miss the backlog of connections that Node has not yet accepted.
  */
-export function shedLoad({ maxEventLoopDelayMs }) {
-  let lastTickAt = performance.now();
-  let lateTickCount = 0;
-  const isTickLate = () => performance.now() - lastTickAt > maxEventLoopDelayMs;
-
-  setInterval(() => {
-    lateTickCount = isTickLate()
-      ? Math.min(lateTickCount + 1, MAX_LATE_TICK_COUNT)
-      : Math.max(lateTickCount - 1, 0);
-    lastTickAt = performance.now();
-  }, TICK_INTERVAL_MS).unref();
+export function shedLoad({ maxBusyMs }) {
+  let lastIdleTotalMs = null;
+  let busySince = 0;
+  let lastAdmittedAt = 0;
 
   return (_req, _res, next) => {
-    if (lateTickCount >= OVERLOAD_TICK_COUNT && isTickLate()) {
+    const now = performance.now();
+    const { idle: idleTotalMs } = performance.eventLoopUtilization();
+    if (idleTotalMs !== lastIdleTotalMs) busySince = now;
+    lastIdleTotalMs = idleTotalMs;
+
+    const isSaturated = now - busySince > maxBusyMs;
+    if (isSaturated && now - lastAdmittedAt < ADMISSION_INTERVAL_MS) {
       throw new ApiError('service_unavailable', { retryAfterSeconds: 1 });
     }
+    lastAdmittedAt = now;
     next();
   };
 }

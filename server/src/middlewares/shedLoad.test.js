@@ -2,37 +2,35 @@ import assert from 'node:assert/strict';
 import { test } from 'node:test';
 import { shedLoad } from './shedLoad.js';
 
-const LATE_TICKS = Array(10).fill(100);
-const PUNCTUAL_TICKS = Array(10).fill(10);
+/** Returns the status of each request: `{ now, idle }` is its time and the idle total by then. */
+function sendRequests(t, requests) {
+  const middleware = shedLoad({ maxBusyMs: 500 });
+  let currentRequest;
+  t.mock.method(performance, 'now', () => currentRequest.now);
+  t.mock.method(performance, 'eventLoopUtilization', () => ({ idle: currentRequest.idle ?? 0 }));
 
-/** Runs ticks of `tickDurationsMs`, then sends a request `delayMs` into the next tick. */
-function sendRequestAfter(t, tickDurationsMs, delayMs) {
-  let now = 0;
-  t.mock.method(performance, 'now', () => now);
-  t.mock.timers.enable({ apis: ['setInterval'] });
-  const middleware = shedLoad({ maxEventLoopDelayMs: 50 });
-  for (const durationMs of tickDurationsMs) {
-    now += durationMs;
-    t.mock.timers.tick(10);
-  }
-  now += delayMs;
-  const next = t.mock.fn();
-  middleware({}, {}, next);
-  return { isServed: next.mock.callCount() === 1 };
+  return requests.map((request) => {
+    currentRequest = request;
+    try {
+      middleware({}, {}, () => {});
+      return 200;
+    } catch (error) {
+      return error.status;
+    }
+  });
 }
 
-test('a request that waits during an overload is refused', (t) => {
-  assert.throws(() => sendRequestAfter(t, LATE_TICKS, 60), { code: 'service_unavailable' });
+test('requests are refused once the event loop has been busy for maxBusyMs', (t) => {
+  const statuses = sendRequests(t, [{ now: 0 }, { now: 499 }, { now: 500 }, { now: 501 }]);
+  assert.deepEqual(statuses, [200, 200, 200, 503]);
 });
 
-test('a request early in a tick is served during an overload', (t) => {
-  assert.equal(sendRequestAfter(t, LATE_TICKS, 20).isServed, true);
+test('requests are served again as soon as the event loop has been idle', (t) => {
+  const statuses = sendRequests(t, [{ now: 0 }, { now: 500 }, { now: 501 }, { now: 503, idle: 1 }]);
+  assert.deepEqual(statuses, [200, 200, 503, 200]);
 });
 
-test('a request after one long pause is served', (t) => {
-  assert.equal(sendRequestAfter(t, [3000], 60).isServed, true);
-});
-
-test('a request that waits after the overload has ended is served', (t) => {
-  assert.equal(sendRequestAfter(t, [...LATE_TICKS, ...PUNCTUAL_TICKS], 60).isServed, true);
+test('a saturated server still serves one request per interval', (t) => {
+  const statuses = sendRequests(t, [{ now: 0 }, { now: 600 }, { now: 610 }, { now: 620 }]);
+  assert.deepEqual(statuses, [200, 200, 503, 200]);
 });

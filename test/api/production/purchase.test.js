@@ -7,7 +7,9 @@ import { findJourneyForSale, postOrder } from '../../support/purchases.js';
 import { waitUntil } from '../../support/waitUntil.js';
 
 test('`npm start` sells a ticket over SMTP, PayPal and downloaded feeds', async (t) => {
-  const { smtp, paypal, startServer, signIn, close } = await startDeployment();
+  const { smtp, paypal, startServer, signIn, close } = await startDeployment({
+    MAX_BUSY_MS: '60000',
+  });
   t.after(close);
   const server = await startServer({ command: ['npm', 'start', '--silent'] });
   const { api, email } = await signIn(server.url);

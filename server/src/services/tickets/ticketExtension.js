@@ -1,3 +1,4 @@
+import { differenceInHours } from 'date-fns/differenceInHours';
 import { eq } from 'drizzle-orm';
 import { getTicketValidity } from '@perron/rules/tickets';
 import { ApiError } from '../../ApiError.js';
@@ -10,6 +11,8 @@ import { signTicket } from './ticketIssuing.js';
 
 // The lease is also the interval between checks. It is well within the 60 minutes after arrival.
 const ARRIVAL_QUEUE = { table: orders, dueColumn: 'arrivalCheckDueAt', leaseSeconds: 5 * 60 };
+// A journey further ahead has no delay worth reopening it for.
+const LOOKAHEAD_HOURS = 2;
 
 /** Returns null if the journey cannot be reopened, as after a timetable change. */
 async function getLiveValidUntil(context, journeyId) {
@@ -44,7 +47,8 @@ function extendTickets(context, orderId, validUntil) {
 
 /** Extends and re-signs the tickets of `order` if its journey now arrives later. Never shortens. */
 export async function extendIfDelayed(context, order) {
-  if (order.status !== 'paid') return;
+  const hoursUntilValid = differenceInHours(order.validFrom, context.clock.now());
+  if (order.status !== 'paid' || hoursUntilValid >= LOOKAHEAD_HOURS) return;
   const validUntil = await getLiveValidUntil(context, order.journeyId);
   if (validUntil && validUntil > order.validUntil)
     await extendTickets(context, order.id, validUntil);

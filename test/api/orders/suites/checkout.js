@@ -2,9 +2,14 @@ import assert from 'node:assert/strict';
 import { describe, test } from 'node:test';
 import { addSeconds } from 'date-fns/addSeconds';
 import { eq } from 'drizzle-orm';
+import {
+  decodeJourneyReference,
+  encodeJourneyReference,
+} from '@perron/planner/journeys/journeyReference';
 import { getRides } from '@perron/rules/journeys';
 import { PAYMENT_METHODS } from '@perron/rules/paymentMethods';
 import { orders } from '@perron/server/models/orders';
+import { signJourney, verifyJourneyId } from '@perron/server/services/planning/journeyIds';
 import { postOrder } from '../../../support/purchases.js';
 import { createApiClient } from '../../../support/startTestServer.js';
 import {
@@ -151,6 +156,14 @@ describe('refusals without a charge', () => {
   test('a forged journey id', async () => {
     const { api } = await signIn();
     await assertRefusal(api, { journeyId: `x${journey.id}` }, 'journey_invalid');
+  });
+
+  test('a stale journey id, whose line is no longer in the timetable', async () => {
+    const reference = decodeJourneyReference(verifyJourneyId(server.context, journey.id));
+    reference.rides[0].line = 'Withdrawn';
+    const { id } = signJourney(server.context, { id: encodeJourneyReference(reference) });
+
+    await assertRefusal((await signIn()).api, { journeyId: id }, 'journey_not_found');
   });
 
   test('ten travellers', async () => {
