@@ -41,14 +41,21 @@ function matchName({ names, termsByName }, name, matchesByWord) {
   };
 }
 
-function scorePlace({ kinds, importances, lats, lons }, placeIndex, position) {
-  const score =
-    WEIGHTS_BY_KIND_INDEX[kinds[placeIndex]] + IMPORTANCE_WEIGHT * importances[placeIndex];
-  if (!position) return score;
+function scoreMatch({ kinds, importances }, placeIndex, { quality, coverage }) {
+  return (
+    MATCH_WEIGHT * quality +
+    COVERAGE_WEIGHT * coverage +
+    WEIGHTS_BY_KIND_INDEX[kinds[placeIndex]] +
+    IMPORTANCE_WEIGHT * importances[placeIndex]
+  );
+}
+
+function scoreProximity({ lats, lons }, placeIndex, position) {
+  if (!position) return 0;
   const lat = lats[placeIndex] / MICRODEGREES;
   const lon = lons[placeIndex] / MICRODEGREES;
   const meters = getHaversineMeters(position.lat, position.lon, lat, lon);
-  return score + PROXIMITY_WEIGHT / (1 + meters / HALF_PROXIMITY_METERS);
+  return PROXIMITY_WEIGHT / (1 + meters / HALF_PROXIMITY_METERS);
 }
 
 function selectRarestWord({ starts }, matchesByWord) {
@@ -56,6 +63,18 @@ function selectRarestWord({ starts }, matchesByWord) {
     matches.reduce((count, { start, end }) => count + starts[end] - starts[start], 0),
   );
   return matchesByWord[nameCounts.indexOf(Math.min(...nameCounts))];
+}
+
+/** Removes the overlap between `ranges`, so that no term's names are scanned twice. */
+function getDisjointRanges(ranges) {
+  let coveredEnd = 0;
+  return ranges
+    .toSorted((first, second) => first.start - second.start)
+    .map(({ start, end }) => {
+      const range = { start: Math.max(start, coveredEnd), end: Math.max(end, coveredEnd) };
+      coveredEnd = range.end;
+      return range;
+    });
 }
 
 /** Keeps `hits` sorted by score, with at most `limit` entries and one entry per place. */
@@ -71,16 +90,18 @@ export function searchIndex(index, words, { position, limit, allowsTypo }) {
   const { starts, values } = index.namesByTerm;
   const matchesByWord = words.map((word) => findTermMatches(index.terms, word, allowsTypo));
   const hits = [];
-  for (const { start, end } of selectRarestWord(index.namesByTerm, matchesByWord)) {
+  for (const { start, end } of getDisjointRanges(
+    selectRarestWord(index.namesByTerm, matchesByWord),
+  )) {
     for (let posting = starts[start]; posting < starts[end]; posting++) {
       const match = matchName(index, values[posting], matchesByWord);
       if (!match) continue;
       const placeIndex = index.names.placeIndices[values[posting]];
-      const score =
-        MATCH_WEIGHT * match.quality +
-        COVERAGE_WEIGHT * match.coverage +
-        scorePlace(index.places, placeIndex, position);
-      if (hits.length === limit && score <= hits.at(-1).score) continue;
+      const minScore = hits.length === limit ? hits[limit - 1].score : 0;
+      const matchScore = scoreMatch(index.places, placeIndex, match);
+      if (matchScore + PROXIMITY_WEIGHT <= minScore) continue;
+      const score = matchScore + scoreProximity(index.places, placeIndex, position);
+      if (score <= minScore) continue;
       insertHit(hits, { placeIndex, score, isExact: match.quality === EXACT_QUALITY }, limit);
     }
   }
