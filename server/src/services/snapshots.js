@@ -3,6 +3,8 @@ import { snapshotChunks, snapshots } from '../models/snapshots.js';
 
 // Small chunks keep the event loop responsive while a server loads a snapshot.
 const CHUNK_BYTES = 2 * 1024 * 1024;
+// Raise a version whenever the layout of that kind changes, so that old snapshots are not misread.
+const FORMAT_VERSIONS = { timetable: 1, streets: 1 };
 
 /** Stores `bytes` as the current snapshot of `kind` in one transaction, and returns its id. */
 export function saveSnapshot({ database, clock }, kind, bytes, summary = {}) {
@@ -11,7 +13,12 @@ export function saveSnapshot({ database, clock }, kind, bytes, summary = {}) {
     await transaction.delete(snapshots).where(eq(snapshots.kind, kind));
     const [{ id }] = await transaction
       .insert(snapshots)
-      .values({ kind, byteLength: bytes.length, summary, createdAt: clock.now() })
+      .values({
+        kind,
+        byteLength: bytes.length,
+        summary: { ...summary, formatVersion: FORMAT_VERSIONS[kind] },
+        createdAt: clock.now(),
+      })
       .returning({ id: snapshots.id });
     for (let byteOffset = 0; byteOffset < bytes.length; byteOffset += CHUNK_BYTES) {
       const chunk = Buffer.from(bytes.subarray(byteOffset, byteOffset + CHUNK_BYTES));
@@ -21,13 +28,13 @@ export function saveSnapshot({ database, clock }, kind, bytes, summary = {}) {
   });
 }
 
-/** Returns `{ id, summary, byteLength }`, or null. */
+/** Returns `{ id, summary, byteLength }`, or null if there is none in this release's format. */
 export async function findCurrentSnapshot({ database }, kind) {
   const [snapshot] = await database
     .select({ id: snapshots.id, summary: snapshots.summary, byteLength: snapshots.byteLength })
     .from(snapshots)
     .where(eq(snapshots.kind, kind));
-  return snapshot ?? null;
+  return snapshot && snapshot.summary.formatVersion === FORMAT_VERSIONS[kind] ? snapshot : null;
 }
 
 async function readSnapshot(transaction, kind) {

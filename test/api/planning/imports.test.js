@@ -10,6 +10,7 @@ import { getEpochSeconds } from '@perron/planner/journeys/instants';
 import { describeRides, encodeEntities } from '@perron/planner/journeys/testing/exampleNetwork';
 import { createRealtimeSource } from '@perron/server/adapters/realtimeSource';
 import { createZipSource } from '@perron/server/adapters/timetableSource';
+import { snapshots } from '@perron/server/models/snapshots';
 import { getFareTable } from '@perron/server/services/planning/fareTables';
 import { runNightlyRefresh } from '@perron/server/services/planning/nightlyRefresh';
 import { importTimetable } from '@perron/server/services/planning/timetableImport';
@@ -86,6 +87,13 @@ describe('timetable imports', () => {
     await importTimetable(context, feedSources.timetable);
     await context.planning.refreshImports();
     assert.equal((await fetchJourney(api, journey)).legs[0].operatorName, 'Railways');
+  });
+
+  it('imports an unchanged source again only when forced', async () => {
+    await publishFeed(replaceText('rail,Rail', 'rail,Trains'));
+    await importTimetable(context, feedSources.timetable);
+    assert.equal(await importTimetable(context, feedSources.timetable), null);
+    assert.notEqual(await importTimetable(context, feedSources.timetable, { force: true }), null);
   });
 
   const refusals = [
@@ -166,6 +174,15 @@ describe('nightly refresh', () => {
   it('downloads once when several servers start together', async () => {
     await publishFeed(EXAMPLE_TABLES);
     await Promise.all([1, 2, 3].map(() => refreshAt('2027-03-10T04:00:00+01:00')));
+    assert.deepEqual(timetablePublisher.statuses, [200]);
+  });
+
+  it('imports again at once when the stored timetable has another format', async () => {
+    await publishFeed(EXAMPLE_TABLES);
+    await refreshAt('2027-03-10T04:00:00+01:00');
+    await context.database.update(snapshots).set({ summary: { formatVersion: 0 } });
+    await publishFeed(EXAMPLE_TABLES);
+    await refreshAt('2027-03-10T04:01:00+01:00');
     assert.deepEqual(timetablePublisher.statuses, [200]);
   });
 

@@ -1,24 +1,32 @@
 import { subHours } from 'date-fns/subHours';
-import { and, eq, isNull, lte } from 'drizzle-orm';
+import { and, eq, isNotNull, isNull, lte, or } from 'drizzle-orm';
 import { getDutchDate } from '@perron/rules/dutchTime';
 import { timetableRefreshes } from '../../models/timetableRefreshes.js';
-import { importTimetable } from './timetableImport.js';
+import { findCurrentSnapshot } from '../snapshots.js';
+import { importTimetable, TIMETABLE_KIND } from './timetableImport.js';
 
 const REFRESH_HOUR = 4;
 const RETRY_AFTER_HOURS = 1;
 
-/** Succeeds for one server only: once per `date`, and again each hour until a refresh finishes. */
+/**
+ * Succeeds for one server only: once per `date`, and again each hour until a refresh finishes. A
+ * finished refresh is repeated if this release cannot read the timetable that it stored.
+ */
 async function claimRefresh(database, date, now) {
+  const hasTimetable = (await findCurrentSnapshot({ database }, TIMETABLE_KIND)) !== null;
+  const isRetryDue = and(
+    isNull(timetableRefreshes.finishedAt),
+    lte(timetableRefreshes.startedAt, subHours(now, RETRY_AFTER_HOURS)),
+  );
   const claimedRows = await database
     .insert(timetableRefreshes)
     .values({ date, startedAt: now })
     .onConflictDoUpdate({
       target: timetableRefreshes.date,
-      set: { startedAt: now },
-      setWhere: and(
-        isNull(timetableRefreshes.finishedAt),
-        lte(timetableRefreshes.startedAt, subHours(now, RETRY_AFTER_HOURS)),
-      ),
+      set: { startedAt: now, finishedAt: null },
+      setWhere: hasTimetable
+        ? isRetryDue
+        : or(isRetryDue, isNotNull(timetableRefreshes.finishedAt)),
     })
     .returning();
   return claimedRows.length > 0;

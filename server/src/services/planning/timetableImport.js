@@ -38,11 +38,12 @@ function assertPlausibleReplacement({ clock }, currentSummary, summary) {
 
 /**
  * Makes the zip of `source` the current timetable, and returns its summary. Returns null if it is
- * current already. `force` accepts a feed that is implausible beside the current one.
+ * current already. `force` imports it regardless, even if it is implausible beside the current one.
  */
 export async function importTimetable(context, source, { force = false, onProgress } = {}) {
   const current = await findCurrentSnapshot(context, TIMETABLE_KIND);
-  const zip = await source.openZip(current?.summary.sourceVersion, onProgress);
+  const knownVersion = force ? undefined : current?.summary.sourceVersion;
+  const zip = await source.openZip(knownVersion, onProgress);
   if (zip === null) return null;
   try {
     const { bytes, summary } = await buildTimetableSnapshot(context, zip.zipPath, onProgress);
