@@ -29,11 +29,13 @@ export function buildLiveOverlay({ feed, accessibility }, liveTrips) {
   const skipped = new Uint8Array(callCount);
   const timeOffsets = new Int32Array(2 * callCount);
   liveTrips.forEach((trip, index) => {
-    stopIndices.set(trip.stopIndices, callStarts[index]);
-    skipped.set(trip.skipped, callStarts[index]);
-    const getOffset = (time) => time - trip.departures[0];
-    timeOffsets.set(trip.arrivals.map(getOffset), callStarts[index]);
-    timeOffsets.set(trip.departures.map(getOffset), callCount + callStarts[index]);
+    for (let position = 0; position < trip.stopIndices.length; position++) {
+      const call = callStarts[index] + position;
+      stopIndices[call] = trip.stopIndices[position];
+      skipped[call] = trip.skipped[position];
+      timeOffsets[call] = trip.arrivals[position] - trip.departures[0];
+      timeOffsets[callCount + call] = trip.departures[position] - trip.departures[0];
+    }
   });
 
   return {

@@ -39,6 +39,7 @@ const RUN_COLUMN_NAMES = [
   'runBoardStarts',
   'runAlightStarts',
 ];
+const RUN_SUMMARY_NAMES = ['runStarts', 'patternStartTimes', 'patternEndTimes', 'callMinSeconds'];
 
 function mapValues(object, getValue) {
   return Object.fromEntries(
@@ -103,8 +104,12 @@ export function buildColumns(source, lines) {
   return mapValues(columns, (column) => column.toArray());
 }
 
+/** Returns the columns of `network`, with a copy of each one that a live update can change. */
 export function copyColumns(network) {
-  return mapValues(COLUMN_TYPES, (_, name) => network[name].slice());
+  const isMutable = (name) => RUN_COLUMN_NAMES.includes(name) || RUN_SUMMARY_NAMES.includes(name);
+  return mapValues(COLUMN_TYPES, (_, name) =>
+    isMutable(name) ? network[name].slice() : network[name],
+  );
 }
 
 /** Removes the runs at the ascending indices `runs` in place. A pattern may be left with none. */

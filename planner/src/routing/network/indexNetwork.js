@@ -13,13 +13,23 @@ export function getCallEnd(network, call) {
 
 /** Lists each stop's calls that are open under `access`. A line's first pattern stands for it. */
 function groupCallsByStop(stopCount, { lineStarts, callStarts, callStops }, access) {
-  return groupByKey(stopCount, (visit) => {
-    for (const pattern of lineStarts.subarray(0, -1)) {
-      for (let call = callStarts[pattern]; call < callStarts[pattern + 1]; call++) {
-        if (access[call]) visit(callStops[call], call);
-      }
+  // A counting sort as in `groupByKey`, written out because every live update repeats it.
+  const calls = new Int32Array(callStops.length);
+  const starts = new Int32Array(stopCount + 1);
+  let callCount = 0;
+  for (const pattern of lineStarts.subarray(0, -1)) {
+    for (let call = callStarts[pattern]; call < callStarts[pattern + 1]; call++) {
+      if (!access[call]) continue;
+      calls[callCount++] = call;
+      starts[callStops[call]]++;
     }
-  });
+  }
+  for (let stop = 1; stop <= stopCount; stop++) starts[stop] += starts[stop - 1];
+  const groups = { starts, values: new Int32Array(callCount) };
+  for (let index = callCount - 1; index >= 0; index--) {
+    groups.values[--starts[callStops[calls[index]]]] = calls[index];
+  }
+  return groups;
 }
 
 function groupPairs(keyCount, pairs) {
