@@ -23,8 +23,8 @@ async function runInitialization(device) {
   );
   await Promise.all([
     activateLanguage(usePreferencesStore.getState().language ?? getDeviceLanguage()),
-    Ionicons.loadFont(),
-    MaterialCommunityIcons.loadFont(),
+    // A missing icon font must not keep the session from being restored.
+    Promise.allSettled([Ionicons.loadFont(), MaterialCommunityIcons.loadFont()]),
   ]);
   await restoreSession(device);
   // Not awaited: the first screen must not wait for the network.

@@ -1,7 +1,7 @@
 import { getReplanningOrigin, selectAlternatives } from '@perron/rules/guidance/alternatives';
-import { useQuery } from '@tanstack/react-query';
 import { useQueryStore } from '../stores/queryStore';
 import { searchJourneys } from './journeys';
+import { usePolledQuery } from './usePolledQuery';
 
 const REFRESH_INTERVAL_MS = 30_000;
 
@@ -15,7 +15,7 @@ export function useAlternatives({ journey, progress, now }) {
     wheelchair: journey.wheelchair,
     minChangeMinutes,
   };
-  const query = useQuery({
+  const query = usePolledQuery({
     queryKey: ['alternatives', journeyQuery],
     queryFn: () => searchJourneys(journeyQuery),
     select: ({ journeys }) => selectAlternatives(journeys, progress),

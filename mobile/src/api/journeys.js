@@ -1,5 +1,5 @@
-import { useQuery } from '@tanstack/react-query';
 import { api } from './client';
+import { usePolledQuery } from './usePolledQuery';
 
 const LIVE_REFRESH_MS = 30_000;
 
@@ -14,7 +14,7 @@ export async function fetchJourney(journeyId) {
 
 /** Returns `journey` at once, then its latest live state. A failed refresh keeps the last state. */
 export function useLiveJourney(journey) {
-  const { data: liveJourney = journey } = useQuery({
+  const { data: liveJourney = journey } = usePolledQuery({
     queryKey: ['journey', journey.id],
     queryFn: () => fetchJourney(journey.id),
     refetchInterval: LIVE_REFRESH_MS,

@@ -1,5 +1,5 @@
 import { useInfiniteQuery, useMutation, useQuery } from '@tanstack/react-query';
-import { isCurrentUser, useIsSignedIn } from '../stores/authStore';
+import { useIsSignedIn } from '../stores/authStore';
 import { completeBasket } from '../stores/basketStore';
 import { usePaymentPollInterval } from '../stores/paymentPollStore';
 import {
@@ -9,16 +9,13 @@ import {
   setPendingOrderId,
 } from '../stores/purchaseStore';
 import { saveOrderTickets } from '../stores/ticketStore';
-import { api } from './client';
+import { api, PAYMENT_TIMEOUT_MS } from './client';
 import { queryClient } from './queryClient';
 import { refreshTickets } from './tickets';
 
-// Charging a saved method waits for the payment provider.
-const ORDER_TIMEOUT_MS = 30_000;
-
 /** Saves the tickets of a final `order` on the phone, and ends the purchase that created it. */
 function applyOrderOutcome(order) {
-  if (order.status === 'pending' || !isCurrentUser(order.userId)) return;
+  if (order.status === 'pending') return;
   saveOrderTickets(order);
   if (order.id !== getPendingOrderId()) return;
   endPurchase();
@@ -42,10 +39,10 @@ async function fetchOrder(orderId, signal) {
 
 async function submitOrder(request) {
   const { order } = await api.post('/orders', request, {
-    headers: { 'Idempotency-Key': getOrCreateIdempotencyKey() },
-    timeout: ORDER_TIMEOUT_MS,
+    headers: { 'Idempotency-Key': await getOrCreateIdempotencyKey() },
+    timeout: PAYMENT_TIMEOUT_MS,
   });
-  if (isCurrentUser(order.userId)) setPendingOrderId(order.id);
+  setPendingOrderId(order.id);
   return cacheOrder(order);
 }
 
@@ -84,6 +81,8 @@ export function usePlaceOrder() {
   return useMutation({
     mutationFn: placeOrder,
     async onError(error) {
+      // Without a response the order may have been paid, and its tickets must reach the phone.
+      if (error.status === null) refreshTickets();
       // A refusal means that the price, journey, travellers or methods on screen are out of date.
       if (error.status >= 400 && error.status < 500 && error.status !== 401) {
         await queryClient.invalidateQueries();
@@ -124,7 +123,7 @@ export function useCancelOrder() {
 export function useRefundOrder() {
   return useMutation({
     mutationFn: (orderId) =>
-      api.post(`/orders/${orderId}/refund`, undefined, { timeout: ORDER_TIMEOUT_MS }),
+      api.post(`/orders/${orderId}/refund`, undefined, { timeout: PAYMENT_TIMEOUT_MS }),
     onSuccess: ({ order }) => cacheOrder(order),
     onSettled() {
       refreshTickets();

@@ -1,6 +1,6 @@
 import { useMutation, useQuery } from '@tanstack/react-query';
 import { getDeviceLanguage } from '../i18n/i18n';
-import { isCurrentUser, useAuthStore, useIsSignedIn } from '../stores/authStore';
+import { useAuthStore, useIsSignedIn } from '../stores/authStore';
 import { usePreferencesStore } from '../stores/preferencesStore';
 import { api } from './client';
 import { queryClient } from './queryClient';
@@ -21,6 +21,12 @@ export const profileQuery = {
   },
 };
 
+/** Cancels a request in flight first, because it may carry the previous language. */
+export async function refreshProfile() {
+  await queryClient.cancelQueries({ queryKey: profileQuery.queryKey });
+  await queryClient.prefetchQuery(profileQuery);
+}
+
 export function useProfile() {
   return useQuery({ ...profileQuery, enabled: useIsSignedIn() });
 }
@@ -29,7 +35,6 @@ export function useUpdateProfile() {
   return useMutation({
     mutationFn: (changes) => api.patch('/me', changes),
     onSuccess({ user }) {
-      if (!isCurrentUser(user.id)) return;
       useAuthStore.setState({ user });
       queryClient.setQueryData(profileQuery.queryKey, user);
     },

@@ -1,11 +1,13 @@
-import { onlineManager, useMutation } from '@tanstack/react-query';
+import { focusManager, onlineManager, useMutation } from '@tanstack/react-query';
 import { useAuthStore } from '../stores/authStore';
 import { usePreferencesStore } from '../stores/preferencesStore';
+import { useSwipeStore } from '../stores/swipeStore';
 import { clearUserData } from '../stores/userData';
 import { api, apiClient } from './client';
 import { companionsQuery } from './companions';
-import { getAppLanguage, profileQuery } from './profile';
+import { getAppLanguage, profileQuery, refreshProfile } from './profile';
 import { queryClient } from './queryClient';
+import { sendPendingSwipeOut } from './swipe';
 import { ticketsQuery } from './tickets';
 
 const TOKEN_KEY = 'authToken';
@@ -18,9 +20,17 @@ function getAuthorizationHeader() {
   return token ? `Bearer ${token}` : null;
 }
 
+function canSyncAccount() {
+  return useAuthStore.getState().status === 'signedIn' && onlineManager.isOnline();
+}
+
+function syncLanguage() {
+  if (canSyncAccount()) refreshProfile();
+}
+
 /** Refreshes everything of the account that the phone keeps for offline use. */
 function syncAccount() {
-  if (useAuthStore.getState().status !== 'signedIn' || !onlineManager.isOnline()) return;
+  if (!canSyncAccount()) return;
   [profileQuery, ticketsQuery, companionsQuery].forEach((query) =>
     queryClient.prefetchQuery(query),
   );
@@ -66,20 +76,38 @@ apiClient.interceptors.response.use(undefined, async (error) => {
   throw error;
 });
 
+/** Saved tickets must open also if the secure store fails, so a failure is retried later. */
+async function loadToken(device) {
+  try {
+    const token = await secureStore.getItem(TOKEN_KEY);
+    if (token) useAuthStore.setState({ status: 'signedIn', token });
+    syncAccount();
+  } catch (error) {
+    device.crashReports.captureError(error);
+    const unsubscribe = focusManager.subscribe(() => {
+      unsubscribe();
+      loadToken(device);
+    });
+  }
+}
+
 /** Reads the saved token. The stores must be hydrated first. */
 export async function restoreSession(device) {
   secureStore = device.secureStore;
-  // Saved tickets must still open if the secure store fails.
-  const token = await secureStore.getItem(TOKEN_KEY).catch((error) => {
-    device.crashReports.captureError(error);
-    return null;
-  });
-  const statusWithoutToken = useAuthStore.getState().user ? 'expired' : 'signedOut';
-  useAuthStore.setState({ status: token ? 'signedIn' : statusWithoutToken, token });
-
-  syncAccount();
+  const { user } = useAuthStore.getState();
+  useAuthStore.setState({ status: user ? 'expired' : 'signedOut', token: null });
   onlineManager.subscribe(syncAccount);
-  usePreferencesStore.subscribe(syncAccount);
+  usePreferencesStore.subscribe(syncLanguage);
+
+  // The iOS keychain outlives the app, so a new installation can find an earlier user's token.
+  const isNewInstallation = !usePreferencesStore.getState().hasOnboarded;
+  await (isNewInstallation ? secureStore.removeItem(TOKEN_KEY) : loadToken(device));
+}
+
+/** A swipe-out that is deleted unsent would cost the maximum fare, so it blocks signing out. */
+async function finishSwipeOut() {
+  await sendPendingSwipeOut();
+  if (useSwipeStore.getState().pendingSwipeOut) throw new RequestError('swipe_trip_running');
 }
 
 export function useRequestCode() {
@@ -101,6 +129,7 @@ export function useSignIn() {
 export function useSignOut() {
   return useMutation({
     async mutationFn() {
+      await finishSwipeOut();
       // Offline, the token cannot be revoked. It is deleted from the phone and later expires.
       if (getAuthorizationHeader()) await Promise.allSettled([api.delete('/auth/tokens/current')]);
       await endSession();

@@ -1,6 +1,8 @@
-import { keepPreviousData, useQueries, useQuery } from '@tanstack/react-query';
+import { keepPreviousData, useQueries } from '@tanstack/react-query';
+import { usePollInterval } from '../hooks/usePollInterval';
 import { useQueryStore } from '../stores/queryStore';
 import { api } from './client';
+import { usePolledQuery } from './usePolledQuery';
 
 const COUNT_REFRESH_MS = 60_000;
 
@@ -10,31 +12,35 @@ function createStationQuery(point, options) {
     queryKey: ['sharedStations', params],
     queryFn: () => api.get('/shared-stations', params),
     select: ({ stations }) => stations,
-    refetchInterval: COUNT_REFRESH_MS,
   };
 }
 
 /** `options` may set `radiusMeters` and `limitPerType`. */
 export function useSharedStations(point, options) {
   const wheelchair = useQueryStore((state) => state.wheelchair);
-  return useQuery({
+  return usePolledQuery({
     ...createStationQuery(point, { ...options, wheelchair }),
     placeholderData: keepPreviousData,
+    refetchInterval: COUNT_REFRESH_MS,
   });
 }
 
 /** Returns one list of stations per point, which is empty until it has loaded. */
 export function useSharedStationsPerPoint(points) {
   const wheelchair = useQueryStore((state) => state.wheelchair);
+  const refetchInterval = usePollInterval(COUNT_REFRESH_MS);
   return useQueries({
-    queries: points.map((point) => createStationQuery(point, { wheelchair })),
+    queries: points.map((point) => ({
+      ...createStationQuery(point, { wheelchair }),
+      refetchInterval,
+    })),
     combine: (results) => results.map(({ data = [] }) => data),
   });
 }
 
 /** Returns `{ alightingStop, station, leg, savedMinutes }`, or null where no bike saves time. */
 export function useBikeOffer(journey) {
-  const { data: offer = null } = useQuery({
+  const { data: offer = null } = usePolledQuery({
     queryKey: ['bikeOffer', journey.id, journey.arriveAt, journey.status],
     queryFn: () => api.get(`/journeys/${encodeURIComponent(journey.id)}/bike-offer`),
     select: (body) => body.offer,

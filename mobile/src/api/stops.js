@@ -1,11 +1,12 @@
-import { keepPreviousData, useQuery } from '@tanstack/react-query';
+import { keepPreviousData } from '@tanstack/react-query';
 import { api } from './client';
+import { usePolledQuery } from './usePolledQuery';
 
 const DEPARTURE_REFRESH_MS = 30_000;
 
 /** Stays idle while `position` is null. The last list stays on screen while the traveller moves. */
 export function useNearbyStops(position, wheelchair = false) {
-  return useQuery({
+  return usePolledQuery({
     queryKey: ['nearbyStops', position, wheelchair],
     queryFn: () => api.get('/stops/nearby', { lat: position.lat, lon: position.lon, wheelchair }),
     select: ({ stops }) => stops,
@@ -16,7 +17,7 @@ export function useNearbyStops(position, wheelchair = false) {
 }
 
 export function useStopDepartures(stopId) {
-  return useQuery({
+  return usePolledQuery({
     queryKey: ['departures', stopId],
     queryFn: () => api.get(`/stops/${encodeURIComponent(stopId)}/departures`),
     refetchInterval: DEPARTURE_REFRESH_MS,

@@ -4,6 +4,7 @@ import { clearSentDraft } from '../stores/chatDraftStore';
 import { useSupportStore } from '../stores/supportStore';
 import { api } from './client';
 import { queryClient } from './queryClient';
+import { usePolledQuery } from './usePolledQuery';
 
 const MESSAGES_KEY = ['support', 'messages'];
 const UNREAD_KEY = ['support', 'unread'];
@@ -42,7 +43,7 @@ export function useUnreadMessageCount() {
 }
 
 export function useChatMessages() {
-  return useQuery({
+  return usePolledQuery({
     queryKey: MESSAGES_KEY,
     queryFn: async () => (await api.get('/support/messages')).messages,
     refetchInterval: MESSAGES_POLL_INTERVAL_MS,

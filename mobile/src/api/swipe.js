@@ -1,14 +1,18 @@
 import { keepPreviousData, useInfiniteQuery, useQuery } from '@tanstack/react-query';
-
+import { getNow } from '../stores/clockStore';
 import { storeTrip, updatePendingSwipeOut, useSwipeStore } from '../stores/swipeStore';
-import { api } from './client';
+import { api, PAYMENT_TIMEOUT_MS } from './client';
 import { queryClient } from './queryClient';
+import { usePolledQuery } from './usePolledQuery';
 
 const QUOTE_REFRESH_MS = 30_000;
 const PAYMENT_POLL_MS = 5000;
 const HISTORY_KEY = ['swipe', 'history'];
 
 export const SWIPE_STATUS_KEY = ['swipe', 'status'];
+
+// Settles once the stored swipe-out has its position, or the phone has failed to find one.
+let swipeOutPositionRequest = null;
 
 function getTripKey(tripId) {
   return ['swipe', 'trip', tripId];
@@ -21,7 +25,7 @@ async function fetchTrip(tripId) {
 }
 
 async function postTripChange(url, body) {
-  const { trip } = await api.post(url, body);
+  const { trip } = await api.post(url, body, { timeout: PAYMENT_TIMEOUT_MS });
   queryClient.setQueryData(getTripKey(trip.id), trip);
   storeTrip(trip);
   for (const queryKey of [SWIPE_STATUS_KEY, HISTORY_KEY, ['orders']]) {
@@ -44,6 +48,7 @@ export function payTrip(tripId) {
 
 /** Sends the stored swipe-out. If the server needs a stop to be picked, stores its choices. */
 export async function sendPendingSwipeOut() {
+  await swipeOutPositionRequest;
   const { runningTrip, pendingSwipeOut } = useSwipeStore.getState();
   if (!pendingSwipeOut || pendingSwipeOut.stopChoices) return;
   const { position, endedAt, stopId } = pendingSwipeOut;
@@ -55,10 +60,21 @@ export async function sendPendingSwipeOut() {
   }
 }
 
+/** Stores the time at once, because the app can be suspended or ended while it waits for a fix. */
+export function swipeOut(location) {
+  updatePendingSwipeOut({ endedAt: new Date(getNow()).toISOString(), position: null });
+  swipeOutPositionRequest = location
+    .getPosition()
+    // Without a position, the server asks the traveller to name the stop.
+    .catch(() => null)
+    .then((position) => updatePendingSwipeOut({ position }));
+  return sendPendingSwipeOut();
+}
+
 /** Brings the store up to date with the server, where another phone may have changed the trip. */
-export async function syncSwipeStatus() {
+export async function syncSwipeStatus({ signal }) {
   await sendPendingSwipeOut();
-  const status = await api.get('/swipe/status');
+  const status = await api.get('/swipe/status', undefined, { signal });
   const { runningTrip, pendingSwipeOut } = useSwipeStore.getState();
   // A swipe-out that waits for its stop must still reach the server, also after an auto-close.
   if (pendingSwipeOut) return status;
@@ -77,7 +93,7 @@ export function useSwipeArea(position) {
 }
 
 export function useFareQuote(tripId, position) {
-  return useQuery({
+  return usePolledQuery({
     queryKey: ['swipe', 'quote', tripId, position],
     queryFn: () => api.get(`/swipe/trips/${tripId}/quote`, position),
     select: (body) => body.quote,

@@ -1,6 +1,6 @@
 import { getAlerts } from '@perron/rules/guidance/alerts';
 import { AccessibilityInfo } from 'react-native';
-import { getNow, useClockStore } from '../stores/clockStore';
+import { getDeviceTime, getNow } from '../stores/clockStore';
 import { getGuidedJourney, useGuidanceStore } from '../stores/guidanceStore';
 import { describeAlert } from './describeAlert';
 
@@ -13,8 +13,7 @@ function createNotification(alert) {
 }
 
 function createFallbackNotification(alert) {
-  const deviceTime = alert.at - useClockStore.getState().serverOffsetMs;
-  return { ...createNotification(alert), at: deviceTime + FALLBACK_DELAY_MS };
+  return { ...createNotification(alert), at: getDeviceTime(alert.at) + FALLBACK_DELAY_MS };
 }
 
 function markDelivered(alertId) {
@@ -75,10 +74,10 @@ async function replaceScheduledNotifications(device, notifications) {
  */
 export async function syncAlerts(device) {
   const canNotify = (await device.notifications.getPermission()) === 'granted';
-  const firedNotifications = recordFiredNotifications(device.clock.now());
+  const journey = getGuidedJourney();
+  const firedNotifications = journey ? recordFiredNotifications(device.clock.now()) : [];
 
   const now = getNow();
-  const journey = getGuidedJourney();
   const { deliveredAlertIds } = useGuidanceStore.getState();
   const alerts = journey ? getAlerts(journey, now, deliveredAlertIds) : [];
   const pendingAlerts = alerts.filter((alert) => !deliveredAlertIds.includes(alert.id));

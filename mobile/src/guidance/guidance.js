@@ -3,7 +3,8 @@ import { getProgress } from '@perron/rules/guidance/progress';
 import { focusManager, onlineManager } from '@tanstack/react-query';
 import { i18n } from '../i18n/i18n';
 import { getNow } from '../stores/clockStore';
-import { getGuidedJourney, useGuidanceStore } from '../stores/guidanceStore';
+import { getGuidedJourney, setGuidedJourney, useGuidanceStore } from '../stores/guidanceStore';
+import { onUserDataCleared } from '../stores/userData';
 import { syncAlerts } from './alertDelivery';
 import { refreshGuidedJourney } from './journeyRefresh';
 
@@ -41,6 +42,7 @@ function createGuidance(device) {
   function syncDevice() {
     syncQueue = syncQueue
       .then(() => syncAlerts(device))
+      .catch(reportError)
       .then(syncBackgroundUpdates)
       .catch(reportError);
     return syncQueue;
@@ -66,35 +68,35 @@ function createGuidance(device) {
     return isRefreshDue ? handleWake() : syncDevice();
   }
 
+  // Background updates start only in the foreground, and location may have been allowed meanwhile.
+  function handleFocusChange(isFocused) {
+    if (isFocused) isBackgroundActive = null;
+    return handleWake();
+  }
+
   function stopListening() {
     unsubscribeFunctions.forEach((unsubscribe) => unsubscribe());
     unsubscribeFunctions = [];
   }
 
-  /** Follows the stored journey, if there is one. */
-  async function resume() {
+  /** Follows the stored journey. Without one, stops what an earlier process left running. */
+  function resume() {
     stopListening();
-    if (!getGuidedJourney()) return;
+    if (!getGuidedJourney()) return syncDevice();
     const intervalId = setInterval(handleTick, TICK_INTERVAL_MS);
     unsubscribeFunctions = [
       () => clearInterval(intervalId),
       device.backgroundUpdates.subscribe(handleWake),
       device.clock.subscribe(handleWake),
       onlineManager.subscribe(handleWake),
-      focusManager.subscribe(handleWake),
+      focusManager.subscribe(handleFocusChange),
+      onUserDataCleared(end),
     ];
-    await handleWake();
+    return handleWake();
   }
 
   function start(journey) {
-    if (getGuidedJourney()?.id !== journey.id) {
-      useGuidanceStore.setState({
-        journey,
-        approach: null,
-        replacedJourneyIds: [],
-        deliveredAlertIds: [],
-      });
-    }
+    if (getGuidedJourney()?.id !== journey.id) setGuidedJourney(journey);
     return resume();
   }
 
@@ -111,7 +113,7 @@ function createGuidance(device) {
 
   function end() {
     stopListening();
-    useGuidanceStore.setState({ journey: null, approach: null, replacedJourneyIds: [] });
+    setGuidedJourney(null);
     return syncDevice();
   }
 

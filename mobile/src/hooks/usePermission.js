@@ -7,7 +7,7 @@ import { useDevice } from '../device/DeviceContext';
  * again whenever the app returns from the phone's settings.
  */
 export function usePermission(serviceName) {
-  const service = useDevice()[serviceName];
+  const { browser, [serviceName]: service } = useDevice();
   const queryKey = [serviceName, 'permission'];
   const { data: status } = useQuery({ queryKey, queryFn: () => service.getPermission() });
 
@@ -17,5 +17,10 @@ export function usePermission(serviceName) {
     return newStatus;
   }
 
-  return { status, isGranted: status === 'granted', requestPermission };
+  /** After a refusal the system shows no prompt, so only its settings can grant the permission. */
+  function allowPermission() {
+    return status === 'denied' ? browser.openSettings() : requestPermission();
+  }
+
+  return { status, isGranted: status === 'granted', requestPermission, allowPermission };
 }

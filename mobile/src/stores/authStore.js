@@ -17,8 +17,3 @@ export function useIsSignedIn() {
 export function useUser() {
   return useAuthStore((state) => state.user);
 }
-
-/** A response can arrive after its user has signed out, and must then not be stored. */
-export function isCurrentUser(userId) {
-  return useAuthStore.getState().user?.id === userId;
-}

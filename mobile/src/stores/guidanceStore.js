@@ -13,6 +13,16 @@ export const useGuidanceStore = createPersistedStore('guidance', {
   scheduledNotifications: [],
 });
 
+/** Starts over with `journey`, or with none if it is null. */
+export function setGuidedJourney(journey) {
+  useGuidanceStore.setState({
+    journey,
+    approach: null,
+    replacedJourneyIds: [],
+    deliveredAlertIds: [],
+  });
+}
+
 /** Returns the chosen journey including its approach, or null. */
 export function getGuidedJourney({ journey, approach } = useGuidanceStore.getState()) {
   return prependApproach(journey, approach);

@@ -12,9 +12,10 @@ export const usePurchaseStore = createPersistedStore('purchase', {
 });
 resetWithUserData(usePurchaseStore);
 
-export function getOrCreateIdempotencyKey() {
+/** Resolves once the key is on disk, so that it outlives a crash during the request. */
+export async function getOrCreateIdempotencyKey() {
   const idempotencyKey = usePurchaseStore.getState().idempotencyKey ?? randomUUID();
-  usePurchaseStore.setState({ idempotencyKey });
+  await usePurchaseStore.setState({ idempotencyKey });
   return idempotencyKey;
 }
 

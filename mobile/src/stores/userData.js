@@ -1,4 +1,10 @@
 const listeners = new Set();
+let userDataVersion = 0;
+
+/** Returns a number that changes whenever the user's data is cleared. */
+export function getUserDataVersion() {
+  return userDataVersion;
+}
 
 /** Registers `listener` to run on sign-out, and when another user signs in on this phone. */
 export function onUserDataCleared(listener) {
@@ -12,5 +18,6 @@ export function resetWithUserData(store) {
 }
 
 export function clearUserData() {
+  userDataVersion += 1;
   listeners.forEach((listener) => listener());
 }
