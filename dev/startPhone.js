@@ -40,7 +40,8 @@ await runMain(async () => {
 
   console.log(`
 Open Perron's development build on a phone in this network, and enter the Metro address.
-Press Ctrl-C to stop.
+Metro runs without Expo's servers, so it warns about manifest assets. That only affects the icon
+in the development launcher. Press Ctrl-C to stop.
 
   Metro         http://${lanAddress}:${metroPort}
   API           ${apiUrl}/api

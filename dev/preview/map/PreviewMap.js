@@ -1,5 +1,5 @@
 import { useTheme } from '@perron/mobile/src/theme/useTheme';
-import { useState } from 'react';
+import { useEffect, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import MapContent from './MapContent';
@@ -9,10 +9,15 @@ import 'leaflet/dist/leaflet.css';
 import './map.css';
 
 /** The stand-in for the phone's map. Leaflet draws it from vector data, with no tile server. */
-export default function PreviewMap({ label, style, ...contentProps }) {
+export default function PreviewMap({ label, style, scrollEnabled = true, ...contentProps }) {
   const palette = useTheme().isDark ? DARK_PALETTE : LIGHT_PALETTE;
   const [containerRef, map] = useLeafletMap();
   const [size, setSize] = useState(null);
+
+  useEffect(() => {
+    if (scrollEnabled) map?.dragging.enable();
+    else map?.dragging.disable();
+  }, [map, scrollEnabled]);
 
   function handleLayout({ nativeEvent: { layout } }) {
     // A screen that is covered by another one has no size, and keeps its view.

@@ -1,5 +1,6 @@
 import * as Location from 'expo-location';
 import * as TaskManager from 'expo-task-manager';
+import { AppState } from 'react-native';
 
 const TASK_NAME = 'trip-guidance';
 const WAKE_INTERVAL_MS = 10_000;
@@ -21,6 +22,8 @@ export const backgroundUpdates = {
   async start({ title, body }) {
     const { granted } = await Location.getForegroundPermissionsAsync();
     if (!granted || !(await Location.hasServicesEnabledAsync())) return;
+    // Android refuses to start a foreground service from the background.
+    if (AppState.currentState === 'background') return;
 
     lastWakeTime = 0;
     await Location.startLocationUpdatesAsync(TASK_NAME, {

@@ -4,11 +4,9 @@ import { subscribeToForeground } from './subscribeToForeground';
 // The swipe radius is 150 m, so a cached fix must be both recent and accurate.
 const CACHED_FIX_LIMITS = { maxAge: 10_000, requiredAccuracy: 50 };
 const FIX_TIMEOUT_MS = 15_000;
-const WATCH_OPTIONS = {
-  accuracy: Location.Accuracy.High,
-  distanceInterval: 10,
-  timeInterval: 5000,
-};
+// With location off, Android would show its settings dialog at each poll and each return from it.
+const FIX_OPTIONS = { accuracy: Location.Accuracy.High, mayShowUserSettingsDialog: false };
+const WATCH_OPTIONS = { ...FIX_OPTIONS, distanceInterval: 10, timeInterval: 5000 };
 
 function toPoint({ coords }) {
   return { lat: coords.latitude, lon: coords.longitude };
@@ -21,7 +19,7 @@ function requestFix() {
       () => reject(new Error(`No location fix within ${FIX_TIMEOUT_MS} ms`)),
       FIX_TIMEOUT_MS,
     );
-    Location.getCurrentPositionAsync({ accuracy: Location.Accuracy.High })
+    Location.getCurrentPositionAsync(FIX_OPTIONS)
       .then(resolve, reject)
       .finally(() => clearTimeout(timer));
   });

@@ -1,4 +1,5 @@
 import NetInfo from '@react-native-community/netinfo';
+import { subscribeToForeground } from './subscribeToForeground';
 
 export function createNetwork(apiUrl) {
   // By default NetInfo probes a Google address. Any response from the API proves reachability.
@@ -6,6 +7,8 @@ export function createNetwork(apiUrl) {
     reachabilityUrl: `${apiUrl}/api/health`,
     reachabilityTest: async () => true,
   });
+  // iOS reports no network changes to a suspended app.
+  subscribeToForeground(() => NetInfo.refresh());
 
   return {
     subscribe(onChange) {

@@ -2,6 +2,7 @@ import { useEffect, useRef, useState } from 'react';
 import { Platform, StyleSheet, View } from 'react-native';
 import MapView, { Polyline } from 'react-native-maps';
 import { useTheme } from '../../theme/useTheme';
+import { selectLabelledIds } from './markerLabels';
 import { selectVisibleMarkers } from './markerVisibility';
 import NativeMarker from './NativeMarker';
 import { getBounds, getFitInsets } from './viewport';
@@ -13,6 +14,7 @@ export default function NativeMap({
   label,
   fitPoints,
   padding,
+  scrollEnabled,
   lines,
   markers,
   onCenterChange,
@@ -20,9 +22,10 @@ export default function NativeMap({
 }) {
   const { isDark } = useTheme();
   const mapRef = useRef(null);
+  const hasBeenDragged = useRef(false);
   const [isReady, setIsReady] = useState(false);
   const { south, north, west, east } = getBounds(fitPoints);
-  const { top, bottom, left, right } = getFitInsets(fitPoints.length, padding);
+  const { top, bottom, left, right } = getFitInsets(fitPoints.length);
 
   const [size, setSize] = useState({ width: 0, height: 0 });
   const initialRegion = {
@@ -32,10 +35,20 @@ export default function NativeMap({
     longitudeDelta: east - west,
   };
   const [region, setRegion] = useState(initialRegion);
-  const visibleMarkers = selectVisibleMarkers(markers, ({ lat, lon }) => ({
-    x: ((lon - region.longitude) / region.longitudeDelta) * size.width,
-    y: ((region.latitude - lat) / region.latitudeDelta) * size.height,
-  }));
+  const visibleMarkers = selectVisibleMarkers(markers, projectPoint).map(projectPoint);
+  const labelledIds = selectLabelledIds(visibleMarkers);
+
+  function projectPoint(point) {
+    const x = ((point.lon - region.longitude) / region.longitudeDelta) * size.width;
+    const y =
+      ((region.latitude - point.lat) / region.latitudeDelta) *
+      (size.height - padding.top - padding.bottom);
+    return { ...point, x, y };
+  }
+
+  function handleDrag() {
+    hasBeenDragged.current = true;
+  }
 
   function handleRegionChange(newRegion) {
     setRegion(newRegion);
@@ -44,6 +57,8 @@ export default function NativeMap({
 
   useEffect(() => {
     if (!isReady || size.height === 0) return;
+    // New points, such as the next position, must not undo the traveller's own panning.
+    if (hasBeenDragged.current && scrollEnabled) return;
     const corners = [
       { latitude: south, longitude: west },
       { latitude: north, longitude: east },
@@ -52,7 +67,7 @@ export default function NativeMap({
       edgePadding: { top, bottom, left, right },
       animated: false,
     });
-  }, [isReady, size.height, south, north, west, east, top, bottom, left, right]);
+  }, [isReady, scrollEnabled, size.height, south, north, west, east, top, bottom, left, right]);
 
   return (
     <View style={style} onLayout={({ nativeEvent }) => setSize(nativeEvent.layout)}>
@@ -62,11 +77,15 @@ export default function NativeMap({
         style={StyleSheet.absoluteFill}
         initialRegion={initialRegion}
         userInterfaceStyle={isDark ? 'dark' : 'light'}
+        // Keeps the provider's logo clear of a sheet. Android needs its map object to apply it.
+        mapPadding={isReady ? { left: 0, right: 0, ...padding } : undefined}
+        scrollEnabled={scrollEnabled}
         rotateEnabled={false}
         pitchEnabled={false}
         toolbarEnabled={false}
         moveOnMarkerPress={false}
         onMapReady={() => setIsReady(true)}
+        onPanDrag={scrollEnabled ? handleDrag : undefined}
         onRegionChangeComplete={handleRegionChange}
       >
         {lines.map(({ id, points, color, dashed }) => (
@@ -80,7 +99,12 @@ export default function NativeMap({
           />
         ))}
         {visibleMarkers.map((marker, index) => (
-          <NativeMarker key={marker.id} marker={marker} zIndex={index} />
+          <NativeMarker
+            key={marker.id}
+            marker={marker}
+            isLabelled={labelledIds.includes(marker.id)}
+            zIndex={index}
+          />
         ))}
       </MapView>
     </View>

@@ -15,6 +15,7 @@ export default function SvgMap({
   label,
   fitPoints,
   padding,
+  scrollEnabled,
   lines,
   markers,
   onCenterChange,
@@ -22,7 +23,8 @@ export default function SvgMap({
 }) {
   const { colors } = useTheme();
   const [size, setSize] = useState({ width: 0, height: 0 });
-  const [offset, setOffset] = useState(NO_OFFSET);
+  const [dragOffset, setDragOffset] = useState(NO_OFFSET);
+  const offset = scrollEnabled ? dragOffset : NO_OFFSET;
   const projection = createProjection(
     getBounds(fitPoints),
     size,
@@ -41,9 +43,10 @@ export default function SvgMap({
   }
 
   const panGesture = Gesture.Pan()
+    .enabled(scrollEnabled)
     .runOnJS(true)
     .onChange(({ changeX, changeY }) =>
-      setOffset(({ x, y }) => ({ x: x + changeX, y: y + changeY })),
+      setDragOffset(({ x, y }) => ({ x: x + changeX, y: y + changeY })),
     )
     .onEnd(reportCenter);
   const projectedMarkers = selectVisibleMarkers(markers, projectPoint).map(projectPoint);
@@ -71,11 +74,11 @@ export default function SvgMap({
               strokeLinejoin="round"
             />
           ))}
-          <SvgMapLabels markers={projectedMarkers} size={size} />
         </Svg>
         {projectedMarkers.map((marker) => (
           <SvgMapMarker key={marker.id} marker={marker} />
         ))}
+        <SvgMapLabels markers={projectedMarkers} size={size} padding={padding} />
       </View>
     </GestureDetector>
   );

@@ -1,42 +1,26 @@
-import { Text } from 'react-native-svg';
-import { useTheme } from '../../theme/useTheme';
-import { layOutLabels, sortByLabelPriority } from './labelLayout';
+import { StyleSheet, View } from 'react-native';
+import MapLabel from './MapLabel';
+import { positionLabels } from './markerLabels';
 
-const FONT_SIZE = 12;
-const LINE_HEIGHT = 16;
-// SVG text and marker views cannot be measured before they are drawn, so sizes are estimated.
-const CHARACTER_WIDTH = 7;
-const MARKER_SIZE = 30;
+// Leaves room on both sides for a text that is wider than its estimated box.
+const WIDTH_TOLERANCE = 20;
 
-function getMarkerBox({ x, y, anchor }) {
-  const offsetY = anchor === 'bottom' ? MARKER_SIZE : MARKER_SIZE / 2;
-  return { x: x - MARKER_SIZE / 2, y: y - offsetY, width: MARKER_SIZE, height: MARKER_SIZE };
-}
-
-export default function SvgMapLabels({ markers, size }) {
-  const { colors } = useTheme();
-  const labels = sortByLabelPriority(markers).map((marker) => ({
-    text: marker.label,
-    color: marker.emphasized ? colors.text : colors.muted,
-    anchorBox: getMarkerBox(marker),
-    width: marker.label.length * CHARACTER_WIDTH,
-    height: LINE_HEIGHT,
-  }));
-  const pinBoxes = markers
-    .filter((marker) => marker.emphasized || marker.onPress)
-    .map(getMarkerBox);
-  const viewBox = { x: 0, y: 0, width: size.width, height: size.height };
-
-  return layOutLabels(labels, pinBoxes, viewBox).map(({ text, color, box }) => (
-    <Text
-      key={text}
-      x={box.x}
-      y={box.y + FONT_SIZE}
-      fill={color}
-      fontFamily="inter-semibold"
-      fontSize={FONT_SIZE}
+export default function SvgMapLabels({ markers, size, padding }) {
+  const height = size.height - padding.top - padding.bottom;
+  const viewBox = { x: 0, y: padding.top, width: size.width, height };
+  return positionLabels(markers, viewBox).map(({ id, text, emphasized, box }) => (
+    <View
+      key={id}
+      style={[
+        styles.box,
+        { start: box.x - WIDTH_TOLERANCE, top: box.y, width: box.width + 2 * WIDTH_TOLERANCE },
+      ]}
     >
-      {text}
-    </Text>
+      <MapLabel text={text} emphasized={emphasized} />
+    </View>
   ));
 }
+
+const styles = StyleSheet.create({
+  box: { position: 'absolute', alignItems: 'center', pointerEvents: 'none' },
+});

@@ -1,29 +1,24 @@
-// About the size of a pin that shows a count.
-const MIN_SPACING = { x: 52, y: 34 };
-const PIN_HALF_HEIGHT = 17;
+import { overlaps } from './labelLayout';
 
-function overlaps(first, second) {
-  return (
-    Math.abs(first.x - second.x) < MIN_SPACING.x && Math.abs(first.y - second.y) < MIN_SPACING.y
-  );
-}
+// About the size of a pin that shows a count.
+const PIN_SIZE = { width: 52, height: 34 };
 
 /**
  * Omits each `optional` marker that would overlap a required marker or an earlier optional one.
  * `project` converts a `{ lat, lon }` to pixels.
  */
 export function selectVisibleMarkers(markers, project) {
-  function getCenter(marker) {
+  function getBox(marker) {
     const { x, y } = project(marker);
-    return { x, y: marker.anchor === 'bottom' ? y - PIN_HALF_HEIGHT : y };
+    return { x, y: marker.anchor === 'bottom' ? y - PIN_SIZE.height / 2 : y, ...PIN_SIZE };
   }
 
-  const occupiedCenters = markers.filter((marker) => !marker.optional).map(getCenter);
+  const occupiedBoxes = markers.filter((marker) => !marker.optional).map(getBox);
   return markers.filter((marker) => {
     if (!marker.optional) return true;
-    const center = getCenter(marker);
-    if (occupiedCenters.some((occupied) => overlaps(center, occupied))) return false;
-    occupiedCenters.push(center);
+    const box = getBox(marker);
+    if (occupiedBoxes.some((occupiedBox) => overlaps(box, occupiedBox))) return false;
+    occupiedBoxes.push(box);
     return true;
   });
 }
