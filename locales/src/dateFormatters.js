@@ -1,3 +1,5 @@
+import { convertToLatinDigits } from './latinDigits.js';
+
 const TIME_ZONE = 'Europe/Amsterdam';
 const MILLISECONDS_PER_DAY = 86_400_000;
 const TIME_FIELDS = { hour: '2-digit', minute: '2-digit', hourCycle: 'h23' };
@@ -19,7 +21,7 @@ function getEpochDay(instant) {
 export function createDateFormatters(locales, t) {
   function createFormatter(options) {
     const dateTimeFormat = new Intl.DateTimeFormat(locales, { timeZone: TIME_ZONE, ...options });
-    return (instant) => dateTimeFormat.format(new Date(instant));
+    return (instant) => convertToLatinDigits(dateTimeFormat.format(new Date(instant)));
   }
 
   const formatDate = createFormatter({ weekday: 'short', day: 'numeric', month: 'short' });

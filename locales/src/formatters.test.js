@@ -53,3 +53,14 @@ test('a distance is rounded before its unit is chosen', () => {
     '2.4 km',
   ]);
 });
+
+test('a Persian price has Latin digits on an engine that ignores the numbering system', (context) => {
+  const { NumberFormat } = Intl;
+  context.mock.method(Intl, 'NumberFormat', function (_locales, options) {
+    return new NumberFormat('fa', options);
+  });
+
+  const { formatPrice } = createTranslators(readCatalogue).getFormatters('fa');
+
+  assert.match(formatPrice(123_450), /1,234\.50/);
+});

@@ -1,3 +1,5 @@
+import { convertToLatinDigits } from './latinDigits.js';
+
 function splitDuration(totalMinutes) {
   const roundedMinutes = Math.round(totalMinutes);
   return { hours: Math.trunc(roundedMinutes / 60), minutes: roundedMinutes % 60 };
@@ -8,8 +10,8 @@ export function createQuantityFormatters(locales, t) {
   const numberFormat = new Intl.NumberFormat(locales, { maximumFractionDigits: 1 });
   const priceFormat = new Intl.NumberFormat(locales, { style: 'currency', currency: 'EUR' });
 
-  const formatNumber = (value) => numberFormat.format(value);
-  const formatPrice = (cents) => priceFormat.format(cents / 100);
+  const formatNumber = (value) => convertToLatinDigits(numberFormat.format(value));
+  const formatPrice = (cents) => convertToLatinDigits(priceFormat.format(cents / 100));
 
   function formatDuration(totalMinutes) {
     const { hours, minutes } = splitDuration(totalMinutes);

@@ -3,6 +3,8 @@ import { createFormatters } from './formatters.js';
 import { DEFAULT_LANGUAGE, getLanguage } from './languages.js';
 
 const NAMESPACE = 'translation';
+// The rules of a bare `pt` are Brazilian, in which 0 is singular.
+const I18NEXT_CODES = { pt: 'pt-PT' };
 const FIRST_STRONG_ISOLATE = '\u2068';
 const POP_DIRECTIONAL_ISOLATE = '\u2069';
 
@@ -15,6 +17,10 @@ const bidiFormatter = {
     return `${FIRST_STRONG_ISOLATE}${value}${POP_DIRECTIONAL_ISOLATE}`;
   },
 };
+
+function getI18nextCode(tag) {
+  return I18NEXT_CODES[tag] ?? tag;
+}
 
 /**
  * Creates the i18next instance of the app or the server. `loadCatalogue(tag)` returns a parsed
@@ -34,13 +40,19 @@ export function createTranslators(loadCatalogue, plugins = []) {
   });
 
   function loadLanguage(tag) {
-    if (i18n.hasResourceBundle(tag, NAMESPACE)) return;
-    i18n.addResourceBundle(tag, NAMESPACE, loadCatalogue(tag));
+    const code = getI18nextCode(tag);
+    if (i18n.hasResourceBundle(code, NAMESPACE)) return;
+    i18n.addResourceBundle(code, NAMESPACE, loadCatalogue(tag));
   }
 
   function getTranslator(tag) {
     loadLanguage(tag);
-    return i18n.getFixedT(tag);
+    return i18n.getFixedT(getI18nextCode(tag));
+  }
+
+  function changeLanguage(tag) {
+    loadLanguage(tag);
+    return i18n.changeLanguage(getI18nextCode(tag));
   }
 
   // Constructing Intl formats is slow on Hermes, so they are cached per language.
@@ -53,5 +65,5 @@ export function createTranslators(loadCatalogue, plugins = []) {
     return formattersByTag.get(tag);
   }
 
-  return { i18n, loadLanguage, getTranslator, getFormatters };
+  return { i18n, changeLanguage, getTranslator, getFormatters };
 }

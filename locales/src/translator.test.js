@@ -5,6 +5,7 @@ import { createTranslators } from './translator.js';
 const CATALOGUES = {
   en: { to: 'To {{stop}}' },
   ar: { to: 'إلى {{stop}}' },
+  pt: { stops_one: '{{count}} paragem', stops_other: '{{count}} paragens' },
   'zh-Hant': { to: '往{{stop}}' },
 };
 const stop = "'s-Hertogenbosch (3a)";
@@ -23,6 +24,10 @@ test('i18next syntax in a value stays text', () => {
     getTranslator('en')('to', { stop: '$t(to) {{stop}} $& $$' }),
     'To $t(to) {{stop}} $& $$',
   );
+});
+
+test('0 is plural in Portuguese, as in Portugal', () => {
+  assert.equal(getTranslator('pt')('stops', { count: 0 }), '0 paragens');
 });
 
 test('a catalogue is loaded once, on first use', () => {

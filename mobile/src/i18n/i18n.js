@@ -16,10 +16,9 @@ let lastRequestedTag = null;
 export async function activateLanguage(language) {
   const tag = matchLanguage(language);
   lastRequestedTag = tag;
-  translators.loadLanguage(tag);
   // If a font fails to load, the text still renders in the system font.
   await Promise.allSettled([loadFonts(tag)]);
-  if (tag === lastRequestedTag) await i18n.changeLanguage(tag);
+  if (tag === lastRequestedTag) await translators.changeLanguage(tag);
 }
 
 export function getDeviceLanguage() {

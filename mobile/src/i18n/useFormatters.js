@@ -1,9 +1,9 @@
-import { i18n, translators } from './i18n';
+import { translators } from './i18n';
 import { useLanguage } from './useLanguage';
 
 /** Returns the formatters of the current language, for code that runs outside React. */
 export function getFormatters() {
-  return translators.getFormatters(i18n.language);
+  return translators.getFormatters(useLanguage.getState().tag);
 }
 
 /** Returns the formatters of the current language, and re-renders the component when it changes. */
