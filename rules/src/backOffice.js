@@ -4,7 +4,7 @@ import { codeSchema, emailSchema, MAX_NAME_LENGTH } from './accounts.js';
 import { MAX_MESSAGE_LENGTH } from './chat.js';
 import { getDutchDate } from './dutchTime.js';
 
-export const MAX_REASON_LENGTH = 500;
+const MAX_REASON_LENGTH = 500;
 const MAX_PAYLOAD_LENGTH = 2000;
 
 function createTextSchema(maxLength, emptyMessage) {

@@ -1,15 +1,17 @@
-import { formatInTimeZone, fromZonedTime } from 'date-fns-tz';
+import { fromZonedTime } from 'date-fns-tz/fromZonedTime';
+import { toZonedTime } from 'date-fns-tz/toZonedTime';
+import { lightFormat } from 'date-fns/lightFormat';
 
 export const DUTCH_TIME_ZONE = 'Europe/Amsterdam';
 
 /** Returns the Dutch calendar date of `instant` as `yyyy-MM-dd`. */
 export function getDutchDate(instant) {
-  return formatInTimeZone(instant, DUTCH_TIME_ZONE, 'yyyy-MM-dd');
+  return lightFormat(toZonedTime(instant, DUTCH_TIME_ZONE), 'yyyy-MM-dd');
 }
 
 /** Returns the Dutch wall-clock time of `instant` as `HH:mm`. */
 export function getDutchClockTime(instant) {
-  return formatInTimeZone(instant, DUTCH_TIME_ZONE, 'HH:mm');
+  return lightFormat(toZonedTime(instant, DUTCH_TIME_ZONE), 'HH:mm');
 }
 
 /** Returns the Date at which Dutch clocks show `clockTime` (`HH:mm`) on `date` (`yyyy-MM-dd`). */

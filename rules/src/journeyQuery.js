@@ -1,20 +1,9 @@
 import { z } from 'zod';
 import { PREFERENCES, TRANSIT_MODES } from './journeys.js';
+import { placeSchema, pointQuerySchema } from './places.js';
 
-export const TIME_MODES = ['depart', 'arrive'];
-export const MAX_CHANGE_MINUTES = 60;
-
-const MAX_TEXT_LENGTH = 200;
-const latitudeSchema = z.number().min(-90).max(90);
-const longitudeSchema = z.number().min(-180).max(180);
-const numericTextSchema = z.string().trim().min(1).transform(Number);
-
-export const placeSchema = z.object({
-  label: z.string().max(MAX_TEXT_LENGTH).default(''),
-  lat: latitudeSchema,
-  lon: longitudeSchema,
-  stopId: z.string().min(1).max(MAX_TEXT_LENGTH).nullable().default(null),
-});
+const TIME_MODES = ['depart', 'arrive'];
+const MAX_CHANGE_MINUTES = 60;
 
 export const journeyQuerySchema = z.object({
   from: placeSchema,
@@ -33,8 +22,6 @@ export const journeyQuerySchema = z.object({
     .nullish(),
 });
 
-export const nearbyStopsQuerySchema = z.object({
-  lat: numericTextSchema.pipe(latitudeSchema),
-  lon: numericTextSchema.pipe(longitudeSchema),
+export const nearbyStopsQuerySchema = pointQuerySchema.extend({
   wheelchair: z.stringbool().default(false),
 });

@@ -1,7 +1,7 @@
 export const TRANSIT_MODES = ['train', 'metro', 'tram', 'bus', 'ferry'];
 export const PREFERENCES = ['fastest', 'cheapest', 'greenest'];
 
-const MINUTE_MS = 60_000;
+export const MINUTE_MS = 60_000;
 const SORT_KEYS = {
   fastest: (journey) => journey.durationMin,
   cheapest: (journey) => journey.priceCents ?? Number.MAX_SAFE_INTEGER,

@@ -3,13 +3,22 @@ import { z } from 'zod';
 export const MIN_PLACE_QUERY_LENGTH = 2;
 export const MAX_PLACE_QUERY_LENGTH = 100;
 
+const MAX_TEXT_LENGTH = 200;
+const latSchema = z.number().min(-90).max(90);
+const lonSchema = z.number().min(-180).max(180);
 // Query strings carry text, and an empty one must not be coerced to 0.
-const createDegreesSchema = (limit) =>
-  z.string().trim().min(1).pipe(z.coerce.number().min(-limit).max(limit));
-const latSchema = createDegreesSchema(90);
-const lonSchema = createDegreesSchema(180);
+const numericTextSchema = z.string().trim().min(1).transform(Number);
+const latTextSchema = numericTextSchema.pipe(latSchema);
+const lonTextSchema = numericTextSchema.pipe(lonSchema);
 
-export const pointQuerySchema = z.object({ lat: latSchema, lon: lonSchema });
+export const stopIdSchema = z.string().min(1).max(MAX_TEXT_LENGTH);
+export const pointSchema = z.object({ lat: latSchema, lon: lonSchema });
+export const pointQuerySchema = z.object({ lat: latTextSchema, lon: lonTextSchema });
+
+export const placeSchema = pointSchema.extend({
+  label: z.string().max(MAX_TEXT_LENGTH).default(''),
+  stopId: stopIdSchema.nullable().default(null),
+});
 
 export const placeQuerySchema = pointQuerySchema
   .partial()
@@ -22,10 +31,10 @@ export const placeQuerySchema = pointQuerySchema
 
 export const walkQuerySchema = z
   .object({
-    fromLat: latSchema,
-    fromLon: lonSchema,
-    toLat: latSchema,
-    toLon: lonSchema,
+    fromLat: latTextSchema,
+    fromLon: lonTextSchema,
+    toLat: latTextSchema,
+    toLon: lonTextSchema,
     wheelchair: z.stringbool().default(false),
   })
   .transform(({ fromLat, fromLon, toLat, toLon, wheelchair }) => ({

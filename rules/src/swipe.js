@@ -1,33 +1,27 @@
 import { addHours } from 'date-fns/addHours';
 import { z } from 'zod';
+import { MAX_PLACE_QUERY_LENGTH, pointQuerySchema, pointSchema, stopIdSchema } from './places.js';
 
 export const SWIPE_RADIUS_METERS = 150;
 export const MAX_TRIP_HOURS = 4;
-export const FREE_CANCELLATION_MS = 2 * 60_000;
+const FREE_CANCELLATION_MS = 2 * 60_000;
 
 const LATE_SWIPE_OUT_MS = 2 * 60_000;
 
-const latSchema = z.number().min(-90).max(90);
-const lonSchema = z.number().min(-180).max(180);
-const numericTextSchema = z.string().trim().min(1).transform(Number);
-const stopIdSchema = z.string().min(1).max(200);
-
-export const swipeInSchema = z.object({ lat: latSchema, lon: lonSchema });
-
-export const swipePositionQuerySchema = z.object({
-  lat: numericTextSchema.pipe(latSchema),
-  lon: numericTextSchema.pipe(lonSchema),
-});
+export const swipeInSchema = pointSchema;
+export const swipePositionQuerySchema = pointQuerySchema;
 
 /** `position` is null without location. `stopId` is the traveller's pick when no stop is near. */
 export const swipeOutSchema = z.object({
-  position: swipeInSchema.nullish(),
+  position: pointSchema.nullish(),
   stopId: stopIdSchema.nullish(),
   endedAt: z.iso.datetime({ offset: true }).pipe(z.coerce.date()).optional(),
 });
 
 export const swipeDisputeSchema = z.object({ stopId: stopIdSchema });
-export const swipeStopSearchSchema = z.object({ q: z.string().trim().min(1).max(100) });
+export const swipeStopSearchSchema = z.object({
+  q: z.string().trim().min(1).max(MAX_PLACE_QUERY_LENGTH),
+});
 export const swipeHistoryQuerySchema = z.object({ cursor: z.guid().optional() });
 
 /** Returns the instant from which `trip` can only end at the maximum fare. */

@@ -1,5 +1,5 @@
-import { getDelayMinutes } from '../journeys.js';
-import { getVehicleRides, hasFreshPosition, MINUTE_MS } from './vehicleRides.js';
+import { getDelayMinutes, MINUTE_MS } from '../journeys.js';
+import { getVehicleRides, hasFreshPosition } from './vehicleRides.js';
 
 const LEAVE_LEAD_MS = 3 * MINUTE_MS;
 const GET_OFF_LEAD_MS = 2 * MINUTE_MS;

@@ -1,5 +1,4 @@
-import { getRides } from '../journeys.js';
-import { MINUTE_MS } from './vehicleRides.js';
+import { getRides, MINUTE_MS } from '../journeys.js';
 
 const MAX_ALTERNATIVE_COUNT = 3;
 const CHANGE_MINUTES = { standard: 2, wheelchair: 5 };

@@ -1,5 +1,5 @@
-import { getDelayMinutes, isRide } from '../journeys.js';
-import { getVehicleRides, MINUTE_MS } from './vehicleRides.js';
+import { getDelayMinutes, isRide, MINUTE_MS } from '../journeys.js';
+import { getVehicleRides } from './vehicleRides.js';
 
 function createTarget(place, instant, delayMinutes, now) {
   // Counts clock minutes, so that the time shown minus the countdown is the time on the clock.

@@ -1,6 +1,5 @@
-import { isRide } from '../journeys.js';
+import { isRide, MINUTE_MS } from '../journeys.js';
 
-export const MINUTE_MS = 60_000;
 const MAX_POSITION_AGE_MS = 3 * MINUTE_MS;
 
 export function hasFreshPosition({ live }, now) {
