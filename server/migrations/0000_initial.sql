@@ -304,8 +304,9 @@ CREATE UNIQUE INDEX "swipe_trips_running_user_index" ON "swipe_trips" USING btre
 CREATE INDEX "swipe_trips_history_index" ON "swipe_trips" USING btree ("user_id","started_at");--> statement-breakpoint
 CREATE INDEX "swipe_trips_running_index" ON "swipe_trips" USING btree ("started_at") WHERE status = 'in_progress';--> statement-breakpoint
 CREATE INDEX "swipe_trips_disputed_index" ON "swipe_trips" USING btree ("disputed_at") WHERE status = 'disputed';--> statement-breakpoint
-CREATE INDEX "swipe_trips_mail_due_index" ON "swipe_trips" USING btree ("mail_due_at") WHERE mail_due_at is not null;--> statement-breakpoint
+CREATE INDEX "swipe_trips_mail_due_index" ON "swipe_trips" USING btree ("mail_due_at") WHERE "swipe_trips"."mail_due_at" is not null;--> statement-breakpoint
 CREATE INDEX "swipe_trips_started_index" ON "swipe_trips" USING btree ("started_at");--> statement-breakpoint
+CREATE INDEX "swipe_trips_unerased_index" ON "swipe_trips" USING btree ("started_at") WHERE start_stop is not null;--> statement-breakpoint
 CREATE INDEX "table_versions_kind_id_index" ON "table_versions" USING btree ("kind","id");--> statement-breakpoint
 CREATE UNIQUE INDEX "tickets_order_position_index" ON "tickets" USING btree ("order_id","position");--> statement-breakpoint
 CREATE INDEX "tickets_revoked_index" ON "tickets" USING btree ("valid_until") WHERE status = 'refunded';

@@ -116,6 +116,6 @@ test('a payment whose return is lost is confirmed after a restart', async ({
   await page.reload();
   await expect(page.getByRole('heading', { name: 'Waiting for payment' })).toBeVisible();
 
-  await paymentPage.getByRole('button', { name: 'Approve and lose the return' }).click();
+  await paymentPage.getByRole('button', { name: 'Approve without returning to the app' }).click();
   await expect(page.getByText('Payment complete')).toBeVisible();
 });

@@ -17,6 +17,10 @@ export default defineConfig({
     timezoneId: 'Europe/Amsterdam',
     actionTimeout: 20_000,
     screenshot: 'only-on-failure',
-    launchOptions: { executablePath: findChromium() },
+    // Software compositing needs less CPU than the emulated GPU of a headless browser.
+    launchOptions: {
+      executablePath: findChromium(),
+      args: ['--disable-gpu', '--disable-software-rasterizer', '--font-render-hinting=none'],
+    },
   },
 });

@@ -78,10 +78,8 @@ test.describe('in the dark theme on a 320 pt screen', () => {
       .update(tickets)
       .set({ qrPayload })
       .where(eq(tickets.orderId, order.id));
-    await openApp({ token });
+    await openApp({ token, fontScale: 2 });
     await openFirstTicket(page);
-    // A browser has no system text size, and every text element has an inline font size.
-    await page.addStyleTag({ content: '[style*="line-height"] { zoom: 2; }' });
 
     await expectQrCode(page, { qrPayload });
   });

@@ -1,10 +1,13 @@
 import { ActivityIndicator, StyleSheet } from 'react-native';
 import { CONTROL_HEIGHT, RADIUS, TOUCH_TARGET } from '../theme/metrics';
+import { useIsLargeText } from '../theme/useFontScale';
 import { useTheme } from '../theme/useTheme';
 import Icon from './Icon';
 import Touchable from './Touchable';
 import Typography from './Typography';
 
+// Footers hold up to three buttons, and must leave room for the content.
+const MAX_LABEL_FONT_SCALE = 1.5;
 const VARIANTS = {
   primary: { background: 'primary', foreground: 'onFill' },
   secondary: { background: 'primaryTint', foreground: 'primaryText' },
@@ -25,6 +28,7 @@ export default function Button({
   ...touchableProps
 }) {
   const { colors } = useTheme();
+  const isLargeText = useIsLargeText();
   const { background, foreground, border } = VARIANTS[variant];
   const fill = {
     backgroundColor: colors[background],
@@ -32,14 +36,22 @@ export default function Button({
   };
   return (
     <Touchable
+      aria-label={label}
       aria-busy={loading}
       disabled={disabled || loading}
       style={[styles.button, small && styles.small, fill, style]}
       {...touchableProps}
     >
       {loading && <ActivityIndicator aria-hidden color={colors[foreground]} />}
-      {!loading && icon && <Icon name={icon} size={small ? 16 : 20} color={foreground} />}
-      <Typography variant={small ? 'label' : 'header'} color={foreground} align="center">
+      {icon && !loading && !isLargeText && (
+        <Icon name={icon} size={small ? 16 : 20} color={foreground} />
+      )}
+      <Typography
+        variant={small ? 'label' : 'header'}
+        color={foreground}
+        align="center"
+        maxFontSizeMultiplier={MAX_LABEL_FONT_SCALE}
+      >
         {label}
       </Typography>
     </Touchable>

@@ -4,9 +4,16 @@ import { TONES } from '../theme/tones';
 import { useTheme } from '../theme/useTheme';
 import Icon from './Icon';
 
-export default function IconCircle({ icon, tone = 'neutral', size = 36 }) {
+/** `background` and `foreground` are theme token names, for colours that no `tone` has. */
+export default function IconCircle({
+  icon,
+  tone = 'neutral',
+  background = TONES[tone].background,
+  foreground = TONES[tone].foreground,
+  size = 36,
+}) {
   const { colors } = useTheme();
-  const { background, foreground } = TONES[tone];
+
   return (
     <View
       style={[styles.circle, { width: size, height: size, backgroundColor: colors[background] }]}

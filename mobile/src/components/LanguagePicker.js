@@ -20,7 +20,7 @@ export default function LanguagePicker() {
   const { tag: currentTag } = useLanguage();
   const getNativeNameFont = useNativeNameFonts();
   const [searchText, setSearchText] = useState('');
-  const deviceTag = getDeviceLanguage();
+  const [deviceTag] = useState(getDeviceLanguage);
   const languages = [...searchLanguages(searchText)].sort(
     (first, second) => Number(second.tag === deviceTag) - Number(first.tag === deviceTag),
   );

@@ -1,13 +1,16 @@
 import { StyleSheet, View } from 'react-native';
 import { CONTROL_HEIGHT } from '../theme/metrics';
+import { useIsLargeText } from '../theme/useFontScale';
 import Icon from './Icon';
 import IconCircle from './IconCircle';
+import Row from './Row';
 import Touchable from './Touchable';
 import Typography from './Typography';
 
 /**
  * `leading` replaces the icon and `trailing` the chevron. `action` is a separate control that
- * renders beside the row, because a button cannot contain another.
+ * renders beside the row, because a button cannot contain another. With large text, the icon is
+ * omitted and `trailing` moves below the texts.
  */
 export default function ListRow({
   title,
@@ -16,16 +19,19 @@ export default function ListRow({
   tone,
   leading,
   trailing,
+  chevron = 'chevron-forward',
   action,
   style,
   ...containerProps
 }) {
   const Container = containerProps.onPress ? Touchable : View;
   const hasChevron = Boolean(containerProps.onPress) && trailing === undefined && !action;
+  const isLargeText = useIsLargeText();
+
   return (
     <View style={[styles.row, style]}>
       <Container style={styles.content} {...containerProps}>
-        {leading ?? (icon && <IconCircle icon={icon} tone={tone} />)}
+        {!isLargeText && (leading ?? (icon && <IconCircle icon={icon} tone={tone} />))}
         <View style={styles.texts}>
           <Typography weight="medium" color={tone === 'danger' ? 'dangerText' : 'text'}>
             {title}
@@ -35,8 +41,9 @@ export default function ListRow({
               {subtitle}
             </Typography>
           )}
+          {isLargeText && trailing && <Row>{trailing}</Row>}
         </View>
-        {hasChevron ? <Icon name="chevron-forward" size={18} color="outline" /> : trailing}
+        {!isLargeText && trailing} {hasChevron && <Icon name={chevron} size={18} color="outline" />}
       </Container>
       {action && <View style={styles.action}>{action}</View>}
     </View>

@@ -1,6 +1,8 @@
 import { StyleSheet, View } from 'react-native';
+import { useAnnouncement } from '../hooks/useAnnouncement';
 import { RADIUS } from '../theme/metrics';
 import { TONES } from '../theme/tones';
+import { useIsLargeText } from '../theme/useFontScale';
 import { useTheme } from '../theme/useTheme';
 import Button from './Button';
 import Icon from './Icon';
@@ -16,12 +18,16 @@ export default function Notice({
 }) {
   const { colors } = useTheme();
   const { background, foreground } = TONES[tone];
+  const isLargeText = useIsLargeText();
+
+  useAnnouncement(tone === 'danger' && message);
+
   return (
     <View
       role={tone === 'danger' ? 'alert' : undefined}
       style={[styles.notice, { backgroundColor: colors[background] }]}
     >
-      <Icon name={icon} size={18} color={foreground} />
+      {!isLargeText && <Icon name={icon} size={18} color={foreground} />}
       <View style={styles.texts}>
         {Boolean(title) && (
           <Typography variant="label" color={tone === 'neutral' ? 'text' : foreground}>

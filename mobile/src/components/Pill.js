@@ -10,6 +10,7 @@ export default function Pill({
   icon,
   selected,
   role = 'radio',
+  maxFontSizeMultiplier,
   children,
   style,
   ...touchableProps
@@ -24,7 +25,12 @@ export default function Pill({
       {...touchableProps}
     >
       {icon && <Icon name={icon} size={16} color={selected ? 'onFill' : 'muted'} />}
-      <Typography variant="label" color={selected ? 'onFill' : 'text'} align="center">
+      <Typography
+        variant="label"
+        color={selected ? 'onFill' : 'text'}
+        align="center"
+        maxFontSizeMultiplier={maxFontSizeMultiplier}
+      >
         {label}
       </Typography>
       {children}

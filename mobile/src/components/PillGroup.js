@@ -2,7 +2,7 @@ import Pill from './Pill';
 import Row from './Row';
 
 /** A single choice among `options`, each `{ value, label, icon }`. */
-export default function PillGroup({ label, options, value, onChange }) {
+export default function PillGroup({ label, options, value, onChange, ...pillProps }) {
   return (
     <Row wrap gap={6} role="radiogroup" aria-label={label}>
       {options.map((option) => (
@@ -12,6 +12,7 @@ export default function PillGroup({ label, options, value, onChange }) {
           icon={option.icon}
           selected={option.value === value}
           onPress={() => onChange(option.value)}
+          {...pillProps}
         />
       ))}
     </Row>

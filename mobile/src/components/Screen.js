@@ -20,6 +20,7 @@ export default function Screen({ header, footer, scroll = true, contentStyle, ch
       {scroll ? (
         <ScrollView
           tabIndex={0}
+          keyboardDismissMode="interactive"
           keyboardShouldPersistTaps="handled"
           contentContainerStyle={[styles.content, !footer && bottomPadding, contentStyle]}
         >

@@ -3,6 +3,7 @@ import { View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { createThemedStyles } from '../theme/createThemedStyles';
 import { GUTTER, TOUCH_TARGET } from '../theme/metrics';
+import { MAX_BAR_FONT_SCALE } from '../theme/textVariants';
 import IconButton from './IconButton';
 import Row from './Row';
 import Typography from './Typography';
@@ -11,6 +12,7 @@ import Typography from './Typography';
 export default function ScreenHeader({
   title,
   subtitle,
+  subtitleButton,
   compact = false,
   onBack,
   onClose,
@@ -32,14 +34,26 @@ export default function ScreenHeader({
           )}
         </View>
         <View style={styles.titles}>
-          <Typography role="heading" variant={compact ? 'label' : 'header'} align="center">
+          <Typography
+            role="heading"
+            variant={compact ? 'label' : 'header'}
+            align="center"
+            maxFontSizeMultiplier={MAX_BAR_FONT_SCALE}
+          >
             {title}
           </Typography>
           {Boolean(subtitle) && (
-            <Typography variant="tag" weight="regular" color="muted" align="center">
+            <Typography
+              variant="tag"
+              weight="regular"
+              color="muted"
+              align="center"
+              maxFontSizeMultiplier={MAX_BAR_FONT_SCALE}
+            >
               {subtitle}
             </Typography>
           )}
+          {subtitleButton}
         </View>
         <View style={styles.slot}>{action && <IconButton color="primaryText" {...action} />}</View>
       </Row>

@@ -3,6 +3,7 @@ import { KeyboardAvoidingView, Modal, Pressable, ScrollView, View } from 'react-
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { createThemedStyles } from '../theme/createThemedStyles';
 import { GUTTER, RADIUS } from '../theme/metrics';
+import { MAX_BAR_FONT_SCALE } from '../theme/textVariants';
 import DirectionView from './DirectionView';
 import IconButton from './IconButton';
 import Row from './Row';
@@ -32,13 +33,14 @@ export default function Sheet({ title, onClose, footer, children }) {
           />
           <View style={[styles.sheet, { paddingBottom: Math.max(insets.bottom, GUTTER) }]}>
             <Row spread style={styles.header}>
-              <Typography role="heading" variant="title">
+              <Typography role="heading" variant="title" maxFontSizeMultiplier={MAX_BAR_FONT_SCALE}>
                 {title}
               </Typography>
               <IconButton icon="close" label={t('common.close')} color="muted" onPress={onClose} />
             </Row>
             <ScrollView
               tabIndex={0}
+              keyboardDismissMode="interactive"
               keyboardShouldPersistTaps="handled"
               contentContainerStyle={styles.content}
             >

@@ -1,9 +1,13 @@
 import { useState } from 'react';
-import { TextInput, View } from 'react-native';
+import { View } from 'react-native';
+import { useDevice } from '../device/DeviceContext';
+import { useAnnouncement } from '../hooks/useAnnouncement';
 import { getFontFamily } from '../i18n/fonts';
 import { useLanguage } from '../i18n/useLanguage';
 import { createThemedStyles } from '../theme/createThemedStyles';
 import { CONTROL_HEIGHT, RADIUS } from '../theme/metrics';
+import { TEXT_VARIANTS } from '../theme/textVariants';
+import { useIsLargeText } from '../theme/useFontScale';
 import { useTheme } from '../theme/useTheme';
 import Icon from './Icon';
 import Row from './Row';
@@ -24,11 +28,15 @@ export default function TextField({
   const styles = useStyles();
   const { colors } = useTheme();
   const { tag, isRightToLeft } = useLanguage();
+  const { TextInput } = useDevice().textScaling;
+  const isLargeText = useIsLargeText();
   const [isFocused, setIsFocused] = useState(false);
   const font = {
     fontFamily: getFontFamily(tag, 'regular'),
     textAlign: isRightToLeft ? 'right' : 'left',
   };
+
+  useAnnouncement(error);
 
   function handleBlur(event) {
     setIsFocused(false);
@@ -42,10 +50,11 @@ export default function TextField({
         gap={10}
         style={[styles.box, isFocused && styles.focused, Boolean(error) && styles.invalid]}
       >
-        {icon && <Icon name={icon} color="muted" />}
+        {icon && !isLargeText && <Icon name={icon} color="muted" />}
         <TextInput
           aria-label={label}
           placeholder={hideLabel ? label : undefined}
+          maxFontSizeMultiplier={TEXT_VARIANTS.header.maxFontScale}
           placeholderTextColor={colors.muted}
           onFocus={() => setIsFocused(true)}
           onBlur={handleBlur}

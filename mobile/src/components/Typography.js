@@ -1,4 +1,5 @@
-import { Platform, StyleSheet, Text } from 'react-native';
+import { Platform, StyleSheet } from 'react-native';
+import { useDevice } from '../device/DeviceContext';
 import { getFontFamily, getMinLineHeight } from '../i18n/fonts';
 import { useLanguage } from '../i18n/useLanguage';
 import { TEXT_VARIANTS } from '../theme/textVariants';
@@ -11,11 +12,13 @@ export default function Typography({
   weight = TEXT_VARIANTS[variant].weight,
   align = 'start',
   tabular = false,
+  maxFontSizeMultiplier = TEXT_VARIANTS[variant].maxFontScale,
   style,
   ...textProps
 }) {
   const { colors } = useTheme();
   const { tag } = useLanguage();
+  const { Text } = useDevice().textScaling;
   const { fontSize, lineHeight } = TEXT_VARIANTS[variant];
   const fontFamily = getFontFamily(tag, weight, textProps.children);
   const font = {
@@ -26,6 +29,7 @@ export default function Typography({
   };
   return (
     <Text
+      maxFontSizeMultiplier={maxFontSizeMultiplier}
       style={[styles.text, styles[align], font, tabular && styles.tabular, style]}
       {...textProps}
     />

@@ -3,6 +3,7 @@ import { View } from 'react-native';
 import { useUnreadMessageCount } from '../api/support';
 import { createThemedStyles } from '../theme/createThemedStyles';
 import { RADIUS } from '../theme/metrics';
+import { MAX_BAR_FONT_SCALE } from '../theme/textVariants';
 import Typography from './Typography';
 
 /** The number of unread replies from support. Renders nothing when there are none. */
@@ -18,7 +19,12 @@ export default function UnreadBadge({ style }) {
       aria-label={t('help.unread', { number: unreadCount })}
       style={[styles.badge, style]}
     >
-      <Typography variant="tag" color="onFill" align="center" maxFontSizeMultiplier={1.4}>
+      <Typography
+        variant="tag"
+        color="onFill"
+        align="center"
+        maxFontSizeMultiplier={MAX_BAR_FONT_SCALE}
+      >
         {String(unreadCount)}
       </Typography>
     </View>

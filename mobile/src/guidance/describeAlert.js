@@ -1,4 +1,5 @@
-import { getLegMinutes } from '@perron/rules/journeys';
+import { getLegMinutes, isRide } from '@perron/rules/journeys';
+import { getPlatformKeys } from '../components/journey/platformTexts';
 import { i18n } from '../i18n/i18n';
 import { getFormatters } from '../i18n/useFormatters';
 
@@ -6,8 +7,8 @@ export function describeLine({ mode, line }) {
   return i18n.t(`lines.${mode}`, { line });
 }
 
-function appendPlatform(text, platform) {
-  return platform ? `${text} · ${i18n.t('journey.platformNumber', { platform })}` : text;
+function appendPlatform(text, { mode, platform }) {
+  return platform ? `${text} · ${i18n.t(getPlatformKeys(mode).number, { platform })}` : text;
 }
 
 function describeDeparture(leg) {
@@ -17,7 +18,7 @@ function describeDeparture(leg) {
     direction: leg.direction,
     time,
   });
-  return appendPlatform(text, leg.platform);
+  return appendPlatform(text, leg);
 }
 
 export function describeArrival(leg) {
@@ -25,13 +26,36 @@ export function describeArrival(leg) {
   return i18n.t('guidance.arrival', { stop: leg.toStop.label, time });
 }
 
-/** Names the platform within a station, and otherwise the place that `walkLeg` leads to. */
-export function describeWalk(walkLeg, platform) {
-  const duration = getFormatters().formatDuration(Math.max(1, getLegMinutes(walkLeg)));
+function formatWalkDuration(walkLeg) {
+  return getFormatters().formatDuration(Math.max(1, getLegMinutes(walkLeg)));
+}
+
+/** Names the platform of the optional `nextLeg` within a station, else the end of `walkLeg`. */
+export function describeWalk(walkLeg, nextLeg) {
+  const duration = formatWalkDuration(walkLeg);
   const place = walkLeg.toStop.label;
-  return platform && place === walkLeg.fromStop.label
-    ? i18n.t('guidance.walkToPlatform', { duration, platform })
+  return nextLeg?.platform && place === walkLeg.fromStop.label
+    ? i18n.t(getPlatformKeys(nextLeg.mode).walkTo, { duration, platform: nextLeg.platform })
     : i18n.t('guidance.walkToPlace', { duration, place });
+}
+
+/** Returns, for example, "Then walk 4 min to Bus 28", or null if no walk follows `leg`. */
+export function describeWalkAfter(leg, journey) {
+  const [walkLeg, nextLeg] = journey.legs.slice(journey.legs.indexOf(leg) + 1);
+  if (!walkLeg || isRide(walkLeg)) return null;
+  return i18n.t('guidance.thenWalk', {
+    duration: formatWalkDuration(walkLeg),
+    place: nextLeg ? describeLine(nextLeg) : walkLeg.toStop.label,
+  });
+}
+
+/** `sentence` is `leavesFrom` or `arrivesAt`. */
+function describePlatformChange(leg, sentence, platform) {
+  const keys = getPlatformKeys(leg.mode);
+  return {
+    title: i18n.t(keys.change),
+    body: i18n.t(keys[sentence], { line: describeLine(leg), platform }),
+  };
 }
 
 const ALERT_DESCRIBERS = {
@@ -40,23 +64,17 @@ const ALERT_DESCRIBERS = {
     body: describeDeparture(ride.firstLeg),
   }),
   transfer: ({ ride: { walkBefore, firstLeg } }) => ({
-    title: walkBefore
-      ? describeWalk(walkBefore, firstLeg.platform)
-      : i18n.t('journey.samePlatform'),
+    title: walkBefore ? describeWalk(walkBefore, firstLeg) : i18n.t('journey.samePlatform'),
     body: describeDeparture(firstLeg),
   }),
   getOff: ({ ride }) => ({
     title: i18n.t('guidance.getOffNext'),
     body: describeArrival(ride.lastLeg),
   }),
-  departurePlatform: ({ ride, platform }) => ({
-    title: i18n.t('guidance.platformChange'),
-    body: i18n.t('guidance.leavesFromPlatform', { line: describeLine(ride.firstLeg), platform }),
-  }),
-  arrivalPlatform: ({ ride, platform }) => ({
-    title: i18n.t('guidance.platformChange'),
-    body: i18n.t('guidance.arrivesAtPlatform', { line: describeLine(ride.lastLeg), platform }),
-  }),
+  departurePlatform: ({ ride, platform }) =>
+    describePlatformChange(ride.firstLeg, 'leavesFrom', platform),
+  arrivalPlatform: ({ ride, platform }) =>
+    describePlatformChange(ride.lastLeg, 'arrivesAt', platform),
   connectionAtRisk: ({ ride }) => ({
     title: i18n.t('guidance.connectionAtRisk'),
     body: describeDeparture(ride.firstLeg),

@@ -9,9 +9,14 @@ import { useLanguage } from '../i18n/useLanguage';
 import { useTheme } from '../theme/useTheme';
 import { FULL_SCREENS } from './screens';
 import TabNavigator from './TabNavigator';
+import TripAlertLayout from './TripAlertLayout';
 import { useLaunchNavigation } from './useLaunchNavigation';
 
 const Stack = createNativeStackNavigator();
+
+function renderTripAlertLayout({ navigation, children }) {
+  return <TripAlertLayout navigation={navigation}>{children}</TripAlertLayout>;
+}
 
 export default function RootNavigator() {
   const { colors, isDark } = useTheme();
@@ -37,7 +42,12 @@ export default function RootNavigator() {
       <Stack.Navigator screenOptions={{ headerShown: false }}>
         <Stack.Screen name="Tabs" component={TabNavigator} />
         {Object.entries(FULL_SCREENS).map(([name, component]) => (
-          <Stack.Screen key={name} name={name} component={component} />
+          <Stack.Screen
+            key={name}
+            name={name}
+            component={component}
+            layout={name === 'LiveTrip' ? undefined : renderTripAlertLayout}
+          />
         ))}
       </Stack.Navigator>
     </NavigationContainer>

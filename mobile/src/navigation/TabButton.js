@@ -5,6 +5,7 @@ import Typography from '../components/Typography';
 import UnreadBadge from '../components/UnreadBadge';
 import { createThemedStyles } from '../theme/createThemedStyles';
 import { RADIUS } from '../theme/metrics';
+import { MAX_BAR_FONT_SCALE } from '../theme/textVariants';
 
 const ICON_BY_TAB = {
   Plan: 'navigate',
@@ -31,7 +32,7 @@ export default function TabButton({ tabName, selected, onPress }) {
         weight={selected ? 'semibold' : 'medium'}
         color={color}
         align="center"
-        maxFontSizeMultiplier={1.4}
+        maxFontSizeMultiplier={MAX_BAR_FONT_SCALE}
       >
         {t(`tabs.${tabName}`)}
       </Typography>
@@ -42,7 +43,10 @@ export default function TabButton({ tabName, selected, onPress }) {
 
 const useStyles = createThemedStyles((colors) => ({
   tab: {
-    flex: 1,
+    // Tabs share the spare width, so that a long label can take more than its share.
+    flexGrow: 1,
+    flexShrink: 1,
+    minWidth: 56,
     minHeight: 52,
     alignItems: 'center',
     justifyContent: 'center',

@@ -1,10 +1,14 @@
+/** Bars that stay on screen grow less, so that they leave room for the content. */
+export const MAX_BAR_FONT_SCALE = 1.4;
+
+// As in the systems' own text styles, large variants grow less than body text.
 export const TEXT_VARIANTS = {
-  countdown: { fontSize: 64, lineHeight: 68, weight: 'bold' },
-  hero: { fontSize: 28, lineHeight: 34, weight: 'bold' },
-  title: { fontSize: 20, lineHeight: 26, weight: 'bold' },
-  header: { fontSize: 17, lineHeight: 22, weight: 'semibold' },
-  label: { fontSize: 15, lineHeight: 20, weight: 'semibold' },
-  body: { fontSize: 15, lineHeight: 20, weight: 'regular' },
-  detail: { fontSize: 13, lineHeight: 18, weight: 'regular' },
-  tag: { fontSize: 12, lineHeight: 16, weight: 'semibold' },
+  countdown: { fontSize: 64, lineHeight: 68, weight: 'bold', maxFontScale: 1.2 },
+  hero: { fontSize: 28, lineHeight: 34, weight: 'bold', maxFontScale: 1.3 },
+  title: { fontSize: 20, lineHeight: 26, weight: 'bold', maxFontScale: 1.6 },
+  header: { fontSize: 17, lineHeight: 22, weight: 'semibold', maxFontScale: 1.8 },
+  label: { fontSize: 15, lineHeight: 20, weight: 'semibold', maxFontScale: 2 },
+  body: { fontSize: 15, lineHeight: 20, weight: 'regular', maxFontScale: 2 },
+  detail: { fontSize: 13, lineHeight: 18, weight: 'regular', maxFontScale: 2 },
+  tag: { fontSize: 12, lineHeight: 16, weight: 'semibold', maxFontScale: 2 },
 };

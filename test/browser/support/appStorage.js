@@ -12,12 +12,14 @@ function createStorageEntries({
   language = 'en',
   position = 'amsterdam',
   notificationPermission = isOnboarded ? 'granted' : 'undetermined',
+  fontScale = 1,
   token,
 }) {
   const phoneState = {
     ...getPositionState(position),
     hasRequestedLocation: isOnboarded,
     notificationPermission,
+    fontScale,
   };
   const preferences = { language, hasOnboarded: true };
   return {

@@ -15,12 +15,18 @@ const HANDLED_REQUEST_PATTERN = /^Failed to load resource: .*(status of (4\d\d|5
 
 export { expect };
 
+export async function findAccessibilityViolations(page) {
+  // Legacy mode does not open a second page, which only cross-origin frames need.
+  const { violations } = await new AxeBuilder({ page })
+    .setLegacyMode()
+    .options({ resultTypes: ['violations'] })
+    .withTags(WCAG_TAGS)
+    .analyze();
+  return violations.flatMap(({ id, nodes }) => nodes.map((node) => `${id}: ${node.html}`));
+}
+
 export async function expectNoAccessibilityViolations(page) {
-  const { violations } = await new AxeBuilder({ page }).withTags(WCAG_TAGS).analyze();
-  const summaries = violations.flatMap(({ id, nodes }) =>
-    nodes.map((node) => `${id}: ${node.html}`),
-  );
-  expect(summaries).toEqual([]);
+  expect(await findAccessibilityViolations(page)).toEqual([]);
 }
 
 export const test = baseTest.extend({
@@ -43,23 +49,31 @@ export const test = baseTest.extend({
   baseURL: ({ server }, use) => use(server.url),
 
   context: async ({ context, server }, use) => {
-    const consoleProblems = [];
-    context.on('weberror', (webError) => consoleProblems.push(webError.error().stack));
-    context.on('console', (message) => {
-      const isProblem = ['error', 'warning'].includes(message.type());
-      if (isProblem && !HANDLED_REQUEST_PATTERN.test(message.text()))
-        consoleProblems.push(message.text());
-    });
     // With a running Metro, saving a file would otherwise reload the page during a test.
     if (process.env.PREVIEW_URL) await context.routeWebSocket(METRO_WEBSOCKET_PATTERN, () => {});
     await server.changeClock({ now: START_TIME });
-
     await use(context);
-
-    expect(consoleProblems, 'console errors and warnings').toEqual([]);
   },
 
-  /** `openApp({ position, language, token, notificationPermission, isOnboarded })` */
+  /** The console errors and warnings so far. A test that expects one removes it from the list. */
+  consoleProblems: [
+    async ({ context }, use) => {
+      const consoleProblems = [];
+      context.on('weberror', (webError) => consoleProblems.push(webError.error().stack));
+      context.on('console', (message) => {
+        const isProblem = ['error', 'warning'].includes(message.type());
+        if (isProblem && !HANDLED_REQUEST_PATTERN.test(message.text()))
+          consoleProblems.push(message.text());
+      });
+
+      await use(consoleProblems);
+
+      expect(consoleProblems, 'console errors and warnings').toEqual([]);
+    },
+    { auto: true },
+  ],
+
+  /** `openApp({ position, language, fontScale, token, notificationPermission, isOnboarded })` */
   openApp: ({ page, server }, use) => use((options) => openAppAt(page, server.url, options)),
 
   phone: ({ page }, use) => use(createPhone(page)),

@@ -5,6 +5,7 @@ import { useRef, useState } from 'react';
 import { useController } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
+import { useAnnouncement } from '../../hooks/useAnnouncement';
 import { useNow } from '../../hooks/useNow';
 import Row from '../Row';
 import TextField from '../TextField';
@@ -41,6 +42,8 @@ export default function BirthDateField({ control, hint }) {
   const [texts, setTexts] = useState(() => splitDate(value));
   const inputsRef = useRef({});
   const isValid = createBirthDateSchema(now).safeParse(value).success;
+
+  useAnnouncement(fieldState.invalid && t('person.birthDateInvalid'));
 
   function changePart({ name, length, nextName }, text) {
     const nextTexts = { ...texts, [name]: normalizeDigits(text).replace(/\D/g, '') };

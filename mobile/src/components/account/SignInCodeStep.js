@@ -1,9 +1,11 @@
 import { zodResolver } from '@hookform/resolvers/zod';
 import { codeSchema, tokenRequestSchema } from '@perron/rules/accounts';
+import { useIsFocused } from '@react-navigation/native';
 import { useForm } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import { useSignIn } from '../../api/session';
+import { useBackButton } from '../../hooks/useBackButton';
 import Button from '../Button';
 import Screen from '../Screen';
 import ScreenHeader from '../ScreenHeader';
@@ -18,6 +20,8 @@ export default function SignInCodeStep({ email, onBack }) {
     resolver: zodResolver(tokenRequestSchema),
     defaultValues: { email, code: '' },
   });
+
+  useBackButton(useIsFocused() ? onBack : null);
 
   function submitCode(code) {
     if (!signIn.isPending) signIn.mutate({ email, code }, { onError: clearWrongCode });

@@ -4,30 +4,18 @@ import { describeAlert } from '../../guidance/describeAlert';
 import { useGuidedTrip } from '../../guidance/useGuidedTrip';
 import { useFormatters } from '../../i18n/useFormatters';
 import { CONTROL_HEIGHT, GUTTER } from '../../theme/metrics';
+import { MAX_BAR_FONT_SCALE } from '../../theme/textVariants';
 import { useTheme } from '../../theme/useTheme';
 import Icon from '../Icon';
 import Touchable from '../Touchable';
 import Typography from '../Typography';
+import { findMostUrgentAlert } from './findMostUrgentAlert';
 
-const URGENT_ALERT_TYPES = [
-  'getOff',
-  'disruption',
-  'departurePlatform',
-  'transfer',
-  'leave',
-  'connectionAtRisk',
-];
-// The strip is always on screen, so very large text would leave no room for the screen itself.
-const TEXT_PROPS = { color: 'onFill', maxFontSizeMultiplier: 1.4 };
-
-function findMostUrgentAlert(alerts) {
-  return URGENT_ALERT_TYPES.map((type) => alerts.find((alert) => alert.type === type)).find(
-    Boolean,
-  );
-}
+const VERTICAL_PADDING = 8;
+const TEXT_PROPS = { color: 'onFill', maxFontSizeMultiplier: MAX_BAR_FONT_SCALE };
 
 /** Summarises the guided trip on other screens. It renders nothing while there is none. */
-export default function GuidanceStrip({ onPress }) {
+export default function GuidanceStrip({ topInset = 0, onPress }) {
   const { t } = useTranslation();
   const { colors } = useTheme();
   const { formatDuration, formatSpokenDuration } = useFormatters();
@@ -46,7 +34,13 @@ export default function GuidanceStrip({ onPress }) {
         .filter(Boolean)
         .join(', ')}
       onPress={onPress}
-      style={[styles.strip, { backgroundColor: alert ? colors.accent : colors.sign }]}
+      style={[
+        styles.strip,
+        {
+          paddingTop: topInset + VERTICAL_PADDING,
+          backgroundColor: alert ? colors.accent : colors.sign,
+        },
+      ]}
     >
       <Icon name={alert ? 'notifications' : leg.mode} size={24} color="onFill" />
       <View style={styles.texts}>
@@ -74,7 +68,7 @@ const styles = StyleSheet.create({
     alignItems: 'center',
     gap: 12,
     paddingHorizontal: GUTTER,
-    paddingVertical: 8,
+    paddingBottom: VERTICAL_PADDING,
   },
   texts: { flex: 1 },
 });

@@ -2,6 +2,7 @@ import { getRides } from '@perron/rules/journeys';
 import { useTranslation } from 'react-i18next';
 import { useFormatters } from '../../i18n/useFormatters';
 import { createThemedStyles } from '../../theme/createThemedStyles';
+import { useIsLargeText } from '../../theme/useFontScale';
 import Card from '../Card';
 import Row from '../Row';
 import Tag from '../Tag';
@@ -10,6 +11,8 @@ import JourneyTags from './JourneyTags';
 import JourneyTimes from './JourneyTimes';
 import LegChain from './LegChain';
 import PlatformSign from './PlatformSign';
+import { getPlatformKeys } from './platformTexts';
+import { useHasDeparted } from './useHasDeparted';
 import { useJourneyTexts } from './useJourneyTexts';
 
 /** `dayLabel` names the day of a journey that does not depart on the day that was asked for. */
@@ -27,7 +30,11 @@ export default function JourneyCard({
   const { formatDuration } = useFormatters();
   const { describeCo2, describeJourney, describePrice, describeTransfers } = useJourneyTexts();
   const [firstRide] = getRides(journey);
-  const label = [dayLabel, describeJourney(journey, tags)].filter(Boolean).join(', ');
+  const departedLabel = useHasDeparted(journey) && t('journey.departed');
+  const isLargeText = useIsLargeText();
+  const label = [departedLabel, dayLabel, describeJourney(journey, tags)]
+    .filter(Boolean)
+    .join(', ');
 
   return (
     <Card
@@ -54,16 +61,17 @@ export default function JourneyCard({
         {Boolean(firstRide?.platform) && (
           <Row gap={6} style={styles.atEnd}>
             <Typography variant="tag" weight="regular" color="muted">
-              {t('journey.platform')}
+              {t(getPlatformKeys(firstRide.mode).name)}
             </Typography>
             <PlatformSign
+              mode={firstRide.mode}
               platform={firstRide.platform}
               plannedPlatform={firstRide.plannedPlatform}
             />
           </Row>
         )}
       </Row>
-      <Row spread style={styles.lastRow}>
+      <Row wrap={isLargeText} style={styles.lastRow}>
         <JourneyTags journey={journey} tags={tags}>
           <Typography variant="tag" weight="regular" color="muted">
             {describeCo2(journey)}
@@ -89,5 +97,5 @@ const useStyles = createThemedStyles((colors) => ({
   day: { alignSelf: 'flex-start' },
   atEnd: { marginStart: 'auto' },
   lastRow: { alignItems: 'flex-end' },
-  price: { flexShrink: 0 },
+  price: { flexShrink: 0, marginStart: 'auto' },
 }));

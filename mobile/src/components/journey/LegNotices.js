@@ -3,6 +3,7 @@ import { useDevice } from '../../device/DeviceContext';
 import { useFormatters } from '../../i18n/useFormatters';
 import { useLanguage } from '../../i18n/useLanguage';
 import Notice from '../Notice';
+import { showErrorToast } from '../toasts';
 
 const APPEARANCE_BY_TYPE = {
   assistance_required: { tone: 'info', icon: 'wheelchair' },
@@ -38,7 +39,7 @@ export default function LegNotices({ leg }) {
       action: phone && {
         label: phone,
         icon: 'call',
-        onPress: () => browser.openUrl(`tel:${phone.replaceAll(' ', '')}`),
+        onPress: () => browser.openUrl(`tel:${phone.replaceAll(' ', '')}`).catch(showErrorToast),
       },
     };
   }

@@ -4,20 +4,18 @@ import { createThemedStyles } from '../../theme/createThemedStyles';
 import Icon from '../Icon';
 import Row from '../Row';
 import Typography from '../Typography';
+import { describePlatform, hasPlatformChanged } from './platformTexts';
 
 /** The station's platform sign. A differing `plannedPlatform` is struck through before it. */
-export default function PlatformSign({ platform, plannedPlatform, large = false }) {
+export default function PlatformSign({ mode, platform, plannedPlatform, large = false }) {
   const { t } = useTranslation();
   const styles = useStyles();
   if (!platform) return null;
 
-  const hasChanged = Boolean(plannedPlatform) && plannedPlatform !== platform;
-  const label = hasChanged
-    ? t('journey.platformChanged', { platform, plannedPlatform })
-    : t('journey.platformNumber', { platform });
+  const label = describePlatform({ mode, platform, plannedPlatform }, t);
   return (
     <Row accessible role="img" aria-label={label} gap={3}>
-      {hasChanged && (
+      {hasPlatformChanged({ platform, plannedPlatform }) && (
         <>
           <Typography variant="label" color="accentText" style={styles.replaced}>
             {plannedPlatform}

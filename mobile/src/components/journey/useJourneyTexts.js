@@ -1,6 +1,7 @@
 import { getRides } from '@perron/rules/journeys';
 import { useTranslation } from 'react-i18next';
 import { useFormatters } from '../../i18n/useFormatters';
+import { describePlatform } from './platformTexts';
 
 /** Translated phrases about a journey, shared by its card, its screen-reader label and its detail. */
 export function useJourneyTexts() {
@@ -22,7 +23,6 @@ export function useJourneyTexts() {
 
   function describeJourney(journey, tags) {
     const rides = getRides(journey);
-    const platform = rides[0]?.platform;
     const phrases = [
       journey.status !== 'ok' && t(`journeyStatus.${journey.status}`),
       t('journey.times', {
@@ -32,7 +32,7 @@ export function useJourneyTexts() {
       formatSpokenDuration(journey.durationMin),
       describeTransfers(journey),
       ...rides.map(({ mode, line }) => t(`lines.${mode}`, { line })),
-      platform && t('journey.platformNumber', { platform }),
+      rides.length > 0 && describePlatform(rides[0], t),
       describePrice(journey.priceCents),
       describeCo2(journey),
       ...tags.map((preference) => t(`preferences.${preference}`)),

@@ -4,13 +4,7 @@ import { useDevice } from '../../device/DeviceContext';
 import { useTheme } from '../../theme/useTheme';
 import { getJourneyMapFeatures } from './getJourneyMapFeatures';
 
-export default function JourneyMap({
-  journey,
-  extraMarkers = [],
-  extraLines = [],
-  padding,
-  style,
-}) {
+export default function JourneyMap({ journey, extraMarkers = [], extraLines = [], ...mapProps }) {
   const { t } = useTranslation();
   const { Map } = useDevice();
   const { colors } = useTheme();
@@ -24,8 +18,7 @@ export default function JourneyMap({
       fitPoints={fitPoints}
       lines={[...lines, ...extraLines]}
       markers={[...markers, ...extraMarkers]}
-      padding={padding}
-      style={style}
+      {...mapProps}
     />
   );
 }

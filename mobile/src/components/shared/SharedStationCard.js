@@ -1,5 +1,6 @@
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, useWindowDimensions, View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
+import { useFontScale } from '../../theme/useFontScale';
 import Card from '../Card';
 import Row from '../Row';
 import Typography from '../Typography';
@@ -12,7 +13,7 @@ const MIN_CARD_WIDTH = 104;
 
 export default function SharedStationCard({ station, onPress }) {
   const { t } = useTranslation();
-  const { fontScale } = useWindowDimensions();
+  const fontScale = useFontScale();
   const { describeFreeSlots, describeStation } = useStationTexts();
   const details = [station.provider, describeFreeSlots(station)].filter(Boolean);
   return (

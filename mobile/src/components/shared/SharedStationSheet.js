@@ -1,12 +1,13 @@
+import { useMutation } from '@tanstack/react-query';
 import { useTranslation } from 'react-i18next';
 import { Platform, StyleSheet, View } from 'react-native';
 import { useDevice } from '../../device/DeviceContext';
 import { useQueryStore } from '../../stores/queryStore';
+import ErrorNotice from '../account/ErrorNotice';
 import Button from '../Button';
 import Row from '../Row';
 import Sheet from '../Sheet';
 import Tag from '../Tag';
-import { showErrorToast } from '../toasts';
 import Typography from '../Typography';
 import WalkSection from '../walk/WalkSection';
 import AvailabilityText from './AvailabilityText';
@@ -24,16 +25,26 @@ export default function SharedStationSheet({ station, origin, onClose }) {
   const { provider, rentalUris, type } = station;
   const rentalUri = Platform.select(rentalUris);
 
-  function openRental() {
-    browser
-      .openUrl(rentalUri)
-      // A deep link fails on a phone that lacks the provider's app.
-      .catch((error) => (rentalUris.web ? browser.openUrl(rentalUris.web) : Promise.reject(error)))
-      .catch(showErrorToast);
-  }
+  // A toast would be drawn below the sheet, so the error is shown in its footer.
+  const openRental = useMutation({
+    mutationFn: () =>
+      browser
+        .openUrl(rentalUri)
+        // A deep link fails on a phone that lacks the provider's app.
+        .catch((error) =>
+          rentalUris.web ? browser.openUrl(rentalUris.web) : Promise.reject(error),
+        ),
+  });
 
   const footer = rentalUri && (
-    <Button icon="open-outline" label={t('shared.rent', { provider })} onPress={openRental} />
+    <>
+      {openRental.isError && <ErrorNotice error={openRental.error} />}
+      <Button
+        icon="open-outline"
+        label={t('shared.rent', { provider })}
+        onPress={() => openRental.mutate()}
+      />
+    </>
   );
 
   return (

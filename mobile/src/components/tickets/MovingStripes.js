@@ -1,4 +1,4 @@
-import { useEffect } from 'react';
+import { memo, useEffect } from 'react';
 import { StyleSheet, View } from 'react-native';
 import Animated, {
   Easing,
@@ -13,7 +13,7 @@ const STRIPE_COUNT = 40;
 const PERIOD_DURATION_MS = 900;
 
 /** Fills its parent with diagonal stripes that slide sideways. */
-export default function MovingStripes() {
+function MovingStripes() {
   const offset = useSharedValue(0);
   const slide = useAnimatedStyle(() => ({ transform: [{ translateX: offset.get() }] }));
 
@@ -30,6 +30,9 @@ export default function MovingStripes() {
     </Animated.View>
   );
 }
+
+// The ticket renders every second, for its clock.
+export default memo(MovingStripes);
 
 const styles = StyleSheet.create({
   stripes: {

@@ -1,4 +1,4 @@
-import { useState } from 'react';
+import { memo, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import QRCodeSvg from 'react-native-qrcode-svg';
@@ -8,7 +8,7 @@ const MAX_SIZE = 332;
 const QUIET_ZONE_RATIO = 4 / 45;
 
 /** Draws `payload` black on white in both themes, as large as its container allows. */
-export default function QrCode({ payload }) {
+function QrCode({ payload }) {
   const { t } = useTranslation();
   const [size, setSize] = useState(MAX_SIZE);
 
@@ -35,6 +35,9 @@ export default function QrCode({ payload }) {
     </View>
   );
 }
+
+// The ticket renders every second, for its clock.
+export default memo(QrCode);
 
 const styles = StyleSheet.create({
   container: { alignItems: 'center', backgroundColor: 'white' },

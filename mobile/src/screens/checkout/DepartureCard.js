@@ -27,7 +27,12 @@ export default function DepartureCard({ journey }) {
     <Card>
       <Row gap={12}>
         {ride.platform ? (
-          <PlatformSign large platform={ride.platform} plannedPlatform={ride.plannedPlatform} />
+          <PlatformSign
+            large
+            mode={ride.mode}
+            platform={ride.platform}
+            plannedPlatform={ride.plannedPlatform}
+          />
         ) : (
           <IconCircle icon={ride.mode} />
         )}

@@ -31,6 +31,7 @@ export default function PayFooter({ journey, price, request, mutation, onPay }) 
       {!disabledReason && mutation.isError && <ErrorNotice error={mutation.error} />}
       <RefundDeadline deadline={getTicketValidity(journey).validFrom} />
       <Button
+        testID="pay-button"
         icon="lock-closed"
         label={t('paymentPage.pay', { price: formatPrice(price.totalCents) })}
         disabled={Boolean(disabledReason) || !isFocused}

@@ -37,7 +37,8 @@ export default function PaymentConfirmationScreen({ navigation, route }) {
   useEffect(() => {
     if (!isPaid) return;
     const state = navigation.getState();
-    const routes = state.routes.filter(({ key }, index) => index === 0 || key === route.key);
+    const ownIndex = state.routes.findIndex(({ key }) => key === route.key);
+    const routes = [state.routes[0], ...state.routes.slice(ownIndex)];
     navigation.reset({ ...state, routes, index: routes.length - 1 });
   }, [isPaid, navigation, route.key]);
 

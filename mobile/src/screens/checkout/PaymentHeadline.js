@@ -1,11 +1,14 @@
 import { StyleSheet, View } from 'react-native';
 import Typography from '../../components/Typography';
+import { useAnnouncement } from '../../hooks/useAnnouncement';
 import { RADIUS } from '../../theme/metrics';
 import { useTheme } from '../../theme/useTheme';
 
 /** `symbol` is drawn inside a circle of the colour token `tint`. */
 export default function PaymentHeadline({ symbol, tint, title, message }) {
   const { colors } = useTheme();
+  useAnnouncement(title);
+
   return (
     <View role="alert" style={styles.headline}>
       <View aria-hidden style={[styles.circle, { backgroundColor: colors[tint] }]}>

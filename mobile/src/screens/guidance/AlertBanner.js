@@ -1,10 +1,10 @@
-import { View } from 'react-native';
-import Icon from '../../components/Icon';
+import { StyleSheet, View } from 'react-native';
+import IconCircle from '../../components/IconCircle';
 import Row from '../../components/Row';
 import Typography from '../../components/Typography';
-import { describeAlert } from '../../guidance/describeAlert';
-import { createThemedStyles } from '../../theme/createThemedStyles';
+import { describeAlert, describeWalkAfter } from '../../guidance/describeAlert';
 import { RADIUS } from '../../theme/metrics';
+import { useIsLargeText } from '../../theme/useFontScale';
 import { useTheme } from '../../theme/useTheme';
 
 const APPEARANCE_BY_TYPE = {
@@ -17,13 +17,15 @@ const APPEARANCE_BY_TYPE = {
 };
 
 /** Renders nothing for a new arrival platform, which asks no action of the traveller. */
-export default function AlertBanner({ alert }) {
+export default function AlertBanner({ alert, journey }) {
   const { colors } = useTheme();
-  const styles = useStyles();
+  const isLargeText = useIsLargeText();
   const appearance = APPEARANCE_BY_TYPE[alert.type];
   if (!appearance) return null;
 
   const { title, body } = describeAlert(alert);
+  // The card below names the stop and its time, so the banner looks one step ahead.
+  const nextWalk = alert.type === 'getOff' ? describeWalkAfter(alert.ride.lastLeg, journey) : null;
   return (
     <Row
       accessible
@@ -31,30 +33,27 @@ export default function AlertBanner({ alert }) {
       gap={12}
       style={[styles.banner, { backgroundColor: colors[appearance.color] }]}
     >
-      <View style={styles.circle}>
-        <Icon name={appearance.icon} size={22} color={appearance.color} />
-      </View>
+      {!isLargeText && (
+        <IconCircle
+          icon={appearance.icon}
+          background="onFill"
+          foreground={appearance.color}
+          size={42}
+        />
+      )}
       <View style={styles.texts}>
         <Typography variant="header" weight="bold" color="onFill">
           {title}
         </Typography>
         <Typography variant="detail" color="onFill">
-          {body}
+          {nextWalk ?? body}
         </Typography>
       </View>
     </Row>
   );
 }
 
-const useStyles = createThemedStyles((colors) => ({
+const styles = StyleSheet.create({
   banner: { padding: 14, borderRadius: RADIUS.card },
-  circle: {
-    width: 40,
-    height: 40,
-    alignItems: 'center',
-    justifyContent: 'center',
-    borderRadius: RADIUS.pill,
-    backgroundColor: colors.onFill,
-  },
   texts: { flex: 1, gap: 2 },
-}));
+});

@@ -76,7 +76,7 @@ export default function LiveTripScreen({ navigation }) {
     // The key scrolls back to the top after a switch to another journey.
     <Screen key={journey.id} header={header} footer={actions}>
       {trip.dueAlerts.map((alert) => (
-        <AlertBanner key={alert.id} alert={alert} />
+        <AlertBanner key={alert.id} alert={alert} journey={trip.journey} />
       ))}
       {!hasArrived && <StatusNotices />}
       {trip.progress.disruption && (

@@ -1,8 +1,11 @@
 import { isRide } from '@perron/rules/journeys';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
+import IconCircle from '../../components/IconCircle';
 import LegNotices from '../../components/journey/LegNotices';
+import PlatformSign from '../../components/journey/PlatformSign';
 import ListGroup from '../../components/ListGroup';
+import ListRow from '../../components/ListRow';
 import {
   describeAlert,
   describeArrival,
@@ -10,7 +13,6 @@ import {
   describeWalk,
 } from '../../guidance/describeAlert';
 import { useFormatters } from '../../i18n/useFormatters';
-import StepRow from './StepRow';
 
 /** What follows the current ride: its new arrival platform, the later rides and the last walk. */
 export default function NextSteps({ trip: { journey, progress, dueAlerts } }) {
@@ -24,28 +26,39 @@ export default function NextSteps({ trip: { journey, progress, dueAlerts } }) {
   return (
     <ListGroup>
       {platformAlerts.map((alert) => (
-        <StepRow
+        <ListRow
           key={alert.id}
           icon="swap-horizontal"
-          color="accent"
-          title={t('guidance.platformChange')}
+          tone="warning"
+          title={describeAlert(alert).title}
           subtitle={describeAlert(alert).body}
-          platform={alert.platform}
-          plannedPlatform={alert.plannedPlatform}
+          trailing={
+            <PlatformSign
+              large
+              mode={alert.ride.lastLeg.mode}
+              platform={alert.platform}
+              plannedPlatform={alert.plannedPlatform}
+            />
+          }
         />
       ))}
       {laterRides.map(({ firstLeg: leg, lastLeg: arrivalLeg }) => (
         <View key={leg.tripId}>
-          <StepRow
-            icon={leg.mode}
-            color={leg.mode}
+          <ListRow
+            leading={<IconCircle icon={leg.mode} background={leg.mode} foreground="onFill" />}
             title={t('guidance.nextRide', {
               line: describeLine(leg),
               time: formatTime(leg.departAt),
             })}
             subtitle={describeArrival(arrivalLeg)}
-            platform={leg.platform}
-            plannedPlatform={leg.plannedPlatform}
+            trailing={
+              <PlatformSign
+                large
+                mode={leg.mode}
+                platform={leg.platform}
+                plannedPlatform={leg.plannedPlatform}
+              />
+            }
           />
           {leg.notices.length > 0 && (
             <View style={styles.notices}>
@@ -55,9 +68,8 @@ export default function NextSteps({ trip: { journey, progress, dueAlerts } }) {
         </View>
       ))}
       {!isRide(lastLeg) && (
-        <StepRow
+        <ListRow
           icon="walk"
-          color="primary"
           title={describeWalk(lastLeg)}
           subtitle={formatDistance(lastLeg.distanceMeters)}
         />

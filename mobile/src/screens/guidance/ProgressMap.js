@@ -1,4 +1,5 @@
 import { getTravelledPath, getVehiclePosition } from '@perron/rules/guidance/vehiclePosition';
+import { useMemo } from 'react';
 import { StyleSheet } from 'react-native';
 import Card from '../../components/Card';
 import JourneyMap from '../../components/map/JourneyMap';
@@ -22,6 +23,11 @@ function getPedestrianFeatures(position) {
   return { extraMarkers: position ? [marker] : [] };
 }
 
+/** An origin that is no stop can be labelled "Current location", which is untrue on the way. */
+function removeOriginLabel(journey) {
+  return journey.from.stopId ? journey : { ...journey, from: { ...journey.from, label: null } };
+}
+
 /** The journey with the vehicle on it, or with the traveller's own position while not on board. */
 export default function ProgressMap({ trip }) {
   const { colors } = useTheme();
@@ -31,11 +37,10 @@ export default function ProgressMap({ trip }) {
     progress.phase === 'riding'
       ? getVehicleFeatures(trip, colors)
       : getPedestrianFeatures(phonePosition);
-  // An origin that is no stop can be labelled "Current location", which is untrue on the way.
-  const from = journey.from.stopId ? journey.from : { ...journey.from, label: null };
+  const mappedJourney = useMemo(() => removeOriginLabel(journey), [journey]);
   return (
     <Card flush>
-      <JourneyMap journey={{ ...journey, from }} style={styles.map} {...features} />
+      <JourneyMap journey={mappedJourney} scrollEnabled={false} style={styles.map} {...features} />
     </Card>
   );
 }

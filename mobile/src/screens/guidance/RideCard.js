@@ -29,7 +29,7 @@ export default function RideCard({ trip: { progress, now } }) {
       </Row>
       <Countdown progress={progress} />
       {phase === 'boarding' && ride.walkBefore && (
-        <Notice icon="walk" message={describeWalk(ride.walkBefore, leg.platform)} />
+        <Notice icon="walk" message={describeWalk(ride.walkBefore, leg)} />
       )}
       {ride.legs.map((rideLeg, legIndex) => (
         <LegNotices key={legIndex} leg={rideLeg} />

@@ -36,7 +36,7 @@ export default function TimelineStop({ ride, stop, isPassed }) {
         {stop.label}
       </Typography>
       {isBoarding && !isPassed && (
-        <PlatformSign platform={platform} plannedPlatform={plannedPlatform} />
+        <PlatformSign mode={mode} platform={platform} plannedPlatform={plannedPlatform} />
       )}
       {stop.skipped && <Tag tone="danger" label={t('journeyStatus.stop_skipped')} />}
       {isAlighting && !stop.skipped && <Tag tone="warning" label={t('guidance.getOff')} />}

@@ -1,15 +1,16 @@
-import { StyleSheet, useWindowDimensions, View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import LineBadge from '../../components/journey/LineBadge';
 import LiveTime from '../../components/journey/LiveTime';
 import PlatformSign from '../../components/journey/PlatformSign';
 import Row from '../../components/Row';
 import Typography from '../../components/Typography';
+import { useFontScale } from '../../theme/useFontScale';
 import { useDepartureTexts } from './useDepartureTexts';
 
 const MIN_SERVICE_WIDTH = 110;
 
 export default function DepartureRow({ departure, hasCountdown = false, style }) {
-  const { fontScale } = useWindowDimensions();
+  const fontScale = useFontScale();
   const { countdown, label } = useDepartureTexts(departure);
   const { cancelled } = departure;
   return (
@@ -34,6 +35,7 @@ export default function DepartureRow({ departure, hasCountdown = false, style })
           </View>
           <View style={styles.platform}>
             <PlatformSign
+              mode={departure.mode}
               platform={departure.platform}
               plannedPlatform={departure.plannedPlatform}
             />

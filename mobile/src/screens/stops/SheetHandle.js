@@ -7,6 +7,7 @@ import Row from '../../components/Row';
 import Typography from '../../components/Typography';
 import { createThemedStyles } from '../../theme/createThemedStyles';
 import { GUTTER, RADIUS } from '../../theme/metrics';
+import { MAX_BAR_FONT_SCALE } from '../../theme/textVariants';
 
 // BottomSheet passes no props of ours to its handle.
 export const SheetHeaderContext = createContext(null);
@@ -22,7 +23,12 @@ export default function SheetHandle() {
       <View style={styles.grip} />
       <Row gap={0} style={styles.header}>
         <Row wrap spread style={styles.titles}>
-          <Typography role="heading" aria-level={2} variant="header">
+          <Typography
+            role="heading"
+            aria-level={2}
+            variant="header"
+            maxFontSizeMultiplier={MAX_BAR_FONT_SCALE}
+          >
             {title}
           </Typography>
           {accessory}

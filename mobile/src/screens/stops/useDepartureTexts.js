@@ -2,6 +2,7 @@ import { differenceInMinutes } from 'date-fns/differenceInMinutes';
 import { startOfMinute } from 'date-fns/startOfMinute';
 import { useTranslation } from 'react-i18next';
 import { getDelayMinutes } from '@perron/rules/journeys';
+import { describePlatform } from '../../components/journey/platformTexts';
 import { useNow } from '../../hooks/useNow';
 import { useFormatters } from '../../i18n/useFormatters';
 
@@ -9,8 +10,7 @@ import { useFormatters } from '../../i18n/useFormatters';
 export function useDepartureTexts(departure) {
   const { t } = useTranslation();
   const { formatDuration, formatSpokenDuration, formatTime } = useFormatters();
-  const { cancelled, departAt, direction, line, mode, plannedDepartAt, plannedPlatform, platform } =
-    departure;
+  const { cancelled, departAt, direction, line, mode, plannedDepartAt } = departure;
   const waitMinutes = differenceInMinutes(departAt, startOfMinute(useNow()));
   const delayMinutes = getDelayMinutes(plannedDepartAt, departAt);
 
@@ -19,10 +19,6 @@ export function useDepartureTexts(departure) {
     return waitMinutes < 1 ? t('common.now') : durationText;
   }
 
-  const platformText =
-    plannedPlatform && plannedPlatform !== platform
-      ? t('journey.platformChanged', { platform, plannedPlatform })
-      : t('journey.platformNumber', { platform });
   const phrases = [
     t(`lines.${mode}`, { line }),
     t('journey.towards', { direction }),
@@ -31,7 +27,7 @@ export function useDepartureTexts(departure) {
     delayMinutes > 0 &&
       !cancelled &&
       t('journey.late', { duration: formatSpokenDuration(delayMinutes) }),
-    platform && platformText,
+    describePlatform(departure, t),
   ];
   return {
     countdown: describeWait(formatDuration(waitMinutes)),

@@ -9,6 +9,7 @@ import ScreenHeader from '../../components/ScreenHeader';
 import SectionHeader from '../../components/SectionHeader';
 import { showErrorToast } from '../../components/toasts';
 import Typography from '../../components/Typography';
+import { OPEN_STREET_MAP_LICENSE_URL } from '../../components/walk/OpenStreetMapCredit';
 import { useDevice } from '../../device/DeviceContext';
 import PrivacyCard from './PrivacyCard';
 
@@ -28,7 +29,7 @@ export default function AboutScreen({ navigation }) {
     {
       icon: 'map-outline',
       title: t('walk.credit'),
-      url: 'https://www.openstreetmap.org/copyright',
+      url: OPEN_STREET_MAP_LICENSE_URL,
     },
     {
       icon: 'shared',

@@ -1,7 +1,6 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
-import Icon from '../../components/Icon';
 import ListRow from '../../components/ListRow';
 import Typography from '../../components/Typography';
 
@@ -14,9 +13,7 @@ export default function FaqItem({ topic, icon }) {
         icon={icon}
         tone={isExpanded ? 'success' : 'neutral'}
         title={t(`faqQuestions.${topic}`)}
-        trailing={
-          <Icon name={isExpanded ? 'chevron-up' : 'chevron-down'} size={18} color="outline" />
-        }
+        chevron={isExpanded ? 'chevron-up' : 'chevron-down'}
         aria-expanded={isExpanded}
         onPress={() => setIsExpanded(!isExpanded)}
       />

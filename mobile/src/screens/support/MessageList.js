@@ -31,6 +31,8 @@ export default function MessageList() {
     <ScrollView
       ref={scrollViewRef}
       tabIndex={0}
+      keyboardDismissMode="interactive"
+      keyboardShouldPersistTaps="handled"
       onLayout={scrollToEnd}
       onContentSizeChange={scrollToEnd}
       contentContainerStyle={styles.content}

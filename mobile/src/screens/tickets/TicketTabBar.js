@@ -7,6 +7,7 @@ import Typography from '../../components/Typography';
 import { useFormatters } from '../../i18n/useFormatters';
 import { createThemedStyles } from '../../theme/createThemedStyles';
 import { RADIUS } from '../../theme/metrics';
+import { MAX_BAR_FONT_SCALE } from '../../theme/textVariants';
 
 export default function TicketTabBar({ state, navigation, ticketsByPeriod }) {
   const { t } = useTranslation();
@@ -24,11 +25,16 @@ export default function TicketTabBar({ state, navigation, ticketsByPeriod }) {
               role="tab"
               label={t(`ticketPeriods.${name}`)}
               selected={isSelected}
+              maxFontSizeMultiplier={MAX_BAR_FONT_SCALE}
               onPress={() => navigation.navigate(name)}
             >
               {count > 0 && (
                 <View style={styles.badge}>
-                  <Typography variant="tag" color={isSelected ? 'primaryText' : 'muted'}>
+                  <Typography
+                    variant="tag"
+                    color={isSelected ? 'primaryText' : 'muted'}
+                    maxFontSizeMultiplier={MAX_BAR_FONT_SCALE}
+                  >
                     {formatNumber(count)}
                   </Typography>
                 </View>

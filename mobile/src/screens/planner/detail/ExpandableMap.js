@@ -19,11 +19,11 @@ export default function ExpandableMap({ journey }) {
   return (
     <View>
       <JourneyMap
-        key={isExpanded}
         journey={journey}
         extraLines={bikeOfferLines}
         extraMarkers={markers}
         padding={MAP_PADDING}
+        scrollEnabled={isExpanded}
         style={{ height: frame.height * (isExpanded ? 0.66 : 0.27) }}
       />
       <IconButton

@@ -1,22 +1,23 @@
-import { PixelRatio, StyleSheet, View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
+import { useFontScale, useIsLargeText } from '../../../theme/useFontScale';
 
 const TIME_COLUMN_WIDTH = 66;
 
+/** With large text there is no room for a time column, so `time` goes above the content. */
 export default function TimelineRow({ time, rail, children }) {
+  const isLargeText = useIsLargeText();
+  const timeColumnWidth = TIME_COLUMN_WIDTH * useFontScale();
+
   return (
     <View style={styles.row}>
-      <View
-        style={[
-          styles.time,
-          { width: TIME_COLUMN_WIDTH * Math.min(PixelRatio.getFontScale(), 1.5) },
-        ]}
-      >
-        {time}
-      </View>
+      {!isLargeText && <View style={[styles.time, { width: timeColumnWidth }]}>{time}</View>}
       <View aria-hidden style={styles.rail}>
         {rail}
       </View>
-      <View style={styles.content}>{children}</View>
+      <View style={styles.content}>
+        {isLargeText && time}
+        {children}
+      </View>
     </View>
   );
 }

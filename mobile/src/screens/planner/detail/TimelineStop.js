@@ -4,12 +4,14 @@ import LiveTime from '../../../components/journey/LiveTime';
 import PlatformSign from '../../../components/journey/PlatformSign';
 import Row from '../../../components/Row';
 import Typography from '../../../components/Typography';
+import { useIsLargeText } from '../../../theme/useFontScale';
 import { useTheme } from '../../../theme/useTheme';
 import RailSegment from './RailSegment';
 import TimelineRow from './TimelineRow';
 
 export default function TimelineStop({ item, modeAbove, modeBelow }) {
   const { colors } = useTheme();
+  const isLargeText = useIsLargeText();
   const { leg, place, plannedAt, expectedAt, platform, plannedPlatform } = item;
   const isPinned = !modeBelow || leg.mode === 'walk';
   const rail = (
@@ -28,9 +30,9 @@ export default function TimelineStop({ item, modeAbove, modeBelow }) {
       time={<LiveTime plannedAt={plannedAt} expectedAt={expectedAt} cancelled={leg.cancelled} />}
       rail={rail}
     >
-      <Row spread style={styles.stop}>
+      <Row spread wrap={isLargeText} style={styles.stop}>
         <Typography variant="label">{place.label}</Typography>
-        <PlatformSign platform={platform} plannedPlatform={plannedPlatform} />
+        <PlatformSign mode={leg.mode} platform={platform} plannedPlatform={plannedPlatform} />
       </Row>
     </TimelineRow>
   );

@@ -12,10 +12,14 @@ import { useQueryStore } from '../../../stores/queryStore';
 export default function NearbyStopsLink({ onPress }) {
   const { t } = useTranslation();
   const { formatDuration } = useFormatters();
-  const { isGranted } = usePermission('location');
+  const { status, isGranted, requestPermission } = usePermission('location');
   const wheelchair = useQueryStore((state) => state.wheelchair);
   const nearestStop = useNearbyStops(usePosition(), wheelchair).data?.[0];
-  if (!isGranted) return null;
+  if (!isGranted && status !== 'undetermined') return null;
+
+  async function openNearbyStops() {
+    if (isGranted || (await requestPermission()) === 'granted') onPress();
+  }
 
   return (
     <Row wrap spread>
@@ -24,7 +28,7 @@ export default function NearbyStopsLink({ onPress }) {
         variant="outline"
         icon="location-outline"
         label={t('planner.nearbyStops')}
-        onPress={onPress}
+        onPress={openNearbyStops}
       />
       {nearestStop && (
         <Row gap={2}>

@@ -1,3 +1,4 @@
+import { MAX_PLACE_QUERY_LENGTH, MIN_PLACE_QUERY_LENGTH } from '@perron/rules/places';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import IconButton from '../../../components/IconButton';
@@ -12,8 +13,6 @@ import { choosePlace } from './choosePlace';
 import { NAMED_PLACES } from './namedPlaces';
 import PlaceMatches from './PlaceMatches';
 import SavedPlaces from './SavedPlaces';
-
-const MIN_SEARCH_LENGTH = 2;
 
 export default function PlaceSearchScreen({ navigation, route }) {
   const { field } = route.params;
@@ -49,7 +48,7 @@ export default function PlaceSearchScreen({ navigation, route }) {
         label={t('placeSearch.placeholder')}
         autoCorrect={false}
         enterKeyHint="search"
-        maxLength={100}
+        maxLength={MAX_PLACE_QUERY_LENGTH}
         value={typedText}
         onChangeText={setTypedText}
         trailing={typedText !== '' && clearButton}
@@ -57,7 +56,7 @@ export default function PlaceSearchScreen({ navigation, route }) {
     </ScreenHeader>
   );
 
-  if (searchText.length >= MIN_SEARCH_LENGTH) {
+  if (searchText.length >= MIN_PLACE_QUERY_LENGTH) {
     return (
       <Screen header={header}>
         <PlaceMatches searchText={searchText} onSelect={selectPlace} />

@@ -3,8 +3,8 @@ import SharedTransportSection from '../../../components/shared/SharedTransportSe
 import SearchOutcome from './SearchOutcome';
 import { useJourneySearch } from './useJourneySearch';
 
-export default function SearchResults({ isVisible, onSelect, onOpenMap }) {
-  const { search, showPage } = useJourneySearch({ isVisible });
+export default function SearchResults({ onSelect, onOpenMap }) {
+  const { search, showPage } = useJourneySearch();
   const firstJourney = search.data?.journeys[0];
   return (
     <>

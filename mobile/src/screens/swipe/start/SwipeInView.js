@@ -6,7 +6,9 @@ import { swipeIn, useSwipeArea } from '../../../api/swipe';
 import ModePin from '../../../components/map/ModePin';
 import Screen from '../../../components/Screen';
 import { showErrorToast } from '../../../components/toasts';
+import { useDevice } from '../../../device/DeviceContext';
 import { useIsOnline } from '../../../hooks/useIsOnline';
+import { getCurrentPosition } from '../../../hooks/usePosition';
 import { useIsSignedIn } from '../../../stores/authStore';
 import DebtCard from '../DebtCard';
 import SwipeMapLayout from '../SwipeMapLayout';
@@ -28,6 +30,7 @@ function createStopMarker(stop) {
 
 export default function SwipeInView({ header, onOpen }) {
   const { t } = useTranslation();
+  const { location } = useDevice();
   const isOnline = useIsOnline();
   const isSignedIn = useIsSignedIn();
   const position = useWatchedPosition();
@@ -35,7 +38,8 @@ export default function SwipeInView({ header, onOpen }) {
   const statusQuery = useSwipeStatus();
   const savedMethodCount = useSavedMethods().data?.length;
   const start = useMutation({
-    mutationFn: () => swipeIn(position),
+    // The watched position is stale just after the phone is unlocked.
+    mutationFn: async () => swipeIn(await getCurrentPosition(location)),
     onError(error) {
       showErrorToast(error);
       // After a timeout or a swipe-in on another phone, the server has a trip that this phone lacks.
