@@ -1,5 +1,5 @@
 /** Test travellers. They sign in like anyone else, with the code from the dev mailbox. */
-export const EMPTY_LOGIN = {
+const EMPTY_LOGIN = {
   email: 'new@example.org',
   label: 'An empty account',
 };

@@ -15,12 +15,5 @@ function renderIcon(name) {
 
 /** Renders a template. `<%=` escapes its value; `<%~` does not, and is for icons and includes only. */
 export function renderTemplate(name, data) {
-  return eta.render(name, {
-    ...labels,
-    ...messages,
-    NAVIGATION,
-    renderIcon,
-
-    ...data,
-  });
+  return eta.render(name, { ...labels, ...messages, NAVIGATION, renderIcon, ...data });
 }

@@ -7,7 +7,7 @@ import { findOrCreateUser } from '@perron/server/services/accounts/users';
 import { TRAVELLER_LOGINS } from '../logins.js';
 
 /** Returns a birth date half a year from a birthday, so that `age` holds for months. */
-export function getBirthDateForAge(age, now) {
+function getBirthDateForAge(age, now) {
   return getDutchDate(subMonths(now, age * 12 + 6));
 }
 

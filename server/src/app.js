@@ -3,6 +3,7 @@ import express from 'express';
 import helmet from 'helmet';
 import { attachContext } from './middlewares/attachContext.js';
 import { handleErrors, rejectUnknownRoute } from './middlewares/handleErrors.js';
+import { identifyClient } from './middlewares/identifyClient.js';
 import { limitRequestRate } from './middlewares/limitRequestRate.js';
 import { logRequests } from './middlewares/logRequests.js';
 import { parseInput } from './middlewares/parseInput.js';
@@ -44,6 +45,7 @@ export function createApp(context) {
   app.use(logRequests);
   app.use(shedLoad(context.settings));
   app.use(setSecurityHeaders(context.settings));
+  app.use(identifyClient);
   app.use(limitRequestRate(context.settings));
   app.use(compression());
   app.use(parseInput);

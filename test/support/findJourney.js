@@ -1,19 +1,7 @@
 import { addMinutes } from 'date-fns/addMinutes';
-import { AMSTERDAM, UTRECHT } from '../memoryServer/fixedData.js';
+import { findJourneyForSale } from './purchases.js';
 
-/** Returns the first journey from Amsterdam to Utrecht that leaves at least `minutesAhead` from now. */
-export async function findJourney(server, minutesAhead) {
-  const time = addMinutes(server.clock.now(), minutesAhead);
-  const { body } = await server.api
-    .post('/api/journeys/search')
-    .send({
-      from: AMSTERDAM,
-      to: UTRECHT,
-      time,
-      timeMode: 'depart',
-      preference: 'fastest',
-      wheelchair: false,
-    })
-    .expect(200);
-  return body.journeys.sort((first, second) => first.departAt.localeCompare(second.departAt))[0];
+/** Returns the first journey for sale that leaves at least `minutesAhead` from the server's time. */
+export function findJourney(server, minutesAhead) {
+  return findJourneyForSale(server.api, addMinutes(server.clock.now(), minutesAhead));
 }

@@ -1,13 +1,13 @@
 import { randomUUID } from 'node:crypto';
-import { SAMPLE_TRIP_QUERY } from '@perron/dev/stand-ins/payments/seedPurchases';
+import { AMSTERDAM, UTRECHT } from '../memoryServer/fixedData.js';
 
-/** Returns the fastest sample journey from Amsterdam to Utrecht that leaves after `time`. */
+/** Returns the first sample journey from Amsterdam to Utrecht that leaves after `time`. */
 export async function findJourneyForSale(api, time) {
   const { body } = await api
     .post('/api/journeys/search')
-    .send({ ...SAMPLE_TRIP_QUERY, time })
+    .send({ from: AMSTERDAM, to: UTRECHT, time })
     .expect(200);
-  return body.journeys[0];
+  return body.journeys.sort((first, second) => first.departAt.localeCompare(second.departAt))[0];
 }
 
 /** Posts an order for the signed-in user alone, by card. `overrides` replace fields of the body. */

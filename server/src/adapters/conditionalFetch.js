@@ -1,14 +1,7 @@
+import { limitSize } from './limitSize.js';
+
 const USER_AGENT = 'Perron/1.0 (journey planner)';
 const NOT_MODIFIED = 304;
-
-async function* limitSize(chunks, maxBytes) {
-  let byteCount = 0;
-  for await (const chunk of chunks) {
-    byteCount += chunk.length;
-    if (byteCount > maxBytes) throw new Error(`response exceeds ${maxBytes} bytes`);
-    yield chunk;
-  }
-}
 
 /**
  * Downloads `url` unless it still has `version`, in which case the result is null.

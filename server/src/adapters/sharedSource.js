@@ -1,17 +1,8 @@
 import { json } from 'node:stream/consumers';
+import { limitSize } from './limitSize.js';
 
 const TIMEOUT_MS = 15_000;
 const MAX_DOCUMENT_BYTES = 64 * 1024 * 1024;
-
-async function* limitSize(chunks) {
-  let byteCount = 0;
-  for await (const chunk of chunks) {
-    byteCount += chunk.length;
-    if (byteCount > MAX_DOCUMENT_BYTES)
-      throw new Error(`GBFS document exceeds ${MAX_DOCUMENT_BYTES} bytes`);
-    yield chunk;
-  }
-}
 
 /** Downloads GBFS documents. Errors leave out the URL, which can hold a provider's API key. */
 export function createSharedSource({ settings }) {
@@ -25,7 +16,7 @@ export function createSharedSource({ settings }) {
         await response.body?.cancel();
         throw new Error(`GBFS request failed with status ${response.status}`);
       }
-      return json(limitSize(response.body));
+      return json(limitSize(response.body, MAX_DOCUMENT_BYTES));
     },
   };
 }

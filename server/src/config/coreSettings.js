@@ -1,8 +1,7 @@
 import { z } from 'zod';
+import { httpUrlSchema } from './schemas.js';
 
 const MIN_SECRET_LENGTH = 32;
-
-export const httpUrlSchema = z.url({ protocol: /^https?$/ });
 
 export const databaseSettings = {
   DATABASE_URL: z.url({ protocol: /^postgres(ql)?$/ }),

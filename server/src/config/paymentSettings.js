@@ -1,15 +1,7 @@
 import { z } from 'zod';
 import { PAYMENT_METHODS } from '@perron/rules/paymentMethods';
 import { parsePublicKey, parseSigningKey } from '../services/tickets/signingKeys.js';
-import { httpUrlSchema } from './coreSettings.js';
-
-function createListSchema(itemSchema, defaultValue = '') {
-  return z
-    .string()
-    .default(defaultValue)
-    .transform((text) => text.split(/[\s,]+/).filter(Boolean))
-    .pipe(z.array(itemSchema));
-}
+import { createListSchema, httpUrlSchema } from './schemas.js';
 
 function createKeySchema(parseKey) {
   return z.string().transform((text, context) => {

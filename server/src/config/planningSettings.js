@@ -1,6 +1,6 @@
 import { availableParallelism } from 'node:os';
 import { z } from 'zod';
-import { httpUrlSchema } from './coreSettings.js';
+import { createListSchema, httpUrlSchema } from './schemas.js';
 
 const MAX_DEFAULT_THREAD_COUNT = 4;
 // One core stays free for the thread that serves payments and tickets.
@@ -16,9 +16,5 @@ export const planningSettings = {
 
 export const planningAdapterSettings = {
   TIMETABLE_SOURCE: z.string().optional(),
-  REALTIME_URLS: z
-    .string()
-    .transform((text) => text.split(/[\s,]+/).filter(Boolean))
-    .pipe(z.array(httpUrlSchema))
-    .default([]),
+  REALTIME_URLS: createListSchema(httpUrlSchema),
 };

@@ -1,6 +1,6 @@
 import { z } from 'zod';
 import { SHARED_TYPES } from '@perron/rules/sharedTransport';
-import { httpUrlSchema } from './coreSettings.js';
+import { httpUrlSchema } from './schemas.js';
 
 const providerSchema = z.strictObject({
   id: z.string().regex(/^[\w-]+$/),

@@ -5,38 +5,20 @@ import { revokeAuthToken } from '../services/accounts/authTokens.js';
 import { requestSignInCode, signInWithCode } from '../services/accounts/signIn.js';
 import { updateProfile } from '../services/accounts/users.js';
 
-function serializeUser({
-  id,
-  email,
-  displayName,
-  birthDate,
-  language,
-  paymentCustomerId,
-  createdAt,
-}) {
-  return {
-    id,
-    authUid: email,
-    email,
-    displayName,
-    birthDate,
-    language,
-    paymentCustomerId,
-    createdAt,
-  };
+function serializeUser(user) {
+  const { id, email, displayName, birthDate, language, paymentCustomerId, createdAt } = user;
+  const authUid = email;
+  return { id, authUid, email, displayName, birthDate, language, paymentCustomerId, createdAt };
 }
 
-export async function postCode(req, res) {
-  await requestSignInCode(req.context, {
-    ...codeRequestSchema.parse(req.body),
-    clientAddress: req.ip,
-  });
+export async function postCode({ context, body, clientAddress }, res) {
+  await requestSignInCode(context, { ...codeRequestSchema.parse(body), clientAddress });
   res.sendStatus(204);
 }
 
-export async function postToken(req, res) {
-  const request = { ...tokenRequestSchema.parse(req.body), clientAddress: req.ip };
-  const { token, user } = await signInWithCode(req.context, request);
+export async function postToken({ context, body, clientAddress }, res) {
+  const request = { ...tokenRequestSchema.parse(body), clientAddress };
+  const { token, user } = await signInWithCode(context, request);
   res.set('Cache-Control', 'no-store').json({ token, user: serializeUser(user) });
 }
 

@@ -7,17 +7,17 @@ import { listPaymentOptions } from '../services/payments/paymentOptions.js';
 import { handleWebhook } from '../services/payments/webhooks.js';
 import { parseId } from './parseId.js';
 
-function toSavedMethodJson({ id, paymentMethod, brand, last4, createdAt }) {
+function serializeSavedMethod({ id, paymentMethod, brand, last4, createdAt }) {
   return { id, paymentMethod, brand, last4, createdAt };
 }
 
-export function showPaymentOptions(req, res) {
+export function getPaymentOptions(req, res) {
   res.json({ options: listPaymentOptions(req.context) });
 }
 
-export async function showSavedMethods(req, res) {
+export async function getSavedMethods(req, res) {
   const savedMethods = await listSavedMethods(req.context, req.user.id);
-  res.json({ paymentMethods: savedMethods.map(toSavedMethodJson) });
+  res.json({ paymentMethods: savedMethods.map(serializeSavedMethod) });
 }
 
 export async function deleteSavedMethod(req, res) {
@@ -25,19 +25,21 @@ export async function deleteSavedMethod(req, res) {
   res.sendStatus(204);
 }
 
-export async function createMethodSetup(req, res) {
+export async function postMethodSetup(req, res) {
   const request = methodSetupSchema.parse(req.body);
   const { setup, redirectUrl } = await startMethodSetup(req.context, req.user, request);
   res.status(201).json({ setup: { id: setup.id, status: setup.status }, redirectUrl });
 }
 
-export async function showMethodSetup(req, res) {
+export async function getMethodSetup(req, res) {
   const { id, status } = await getUserMethodSetup(req.context, req.user.id, parseId(req.params.id));
   res.json({ setup: { id, status } });
 }
 
-export async function receiveWebhook(req, res) {
+export async function postWebhook(req, res) {
   if (!req.is('json') || !req.rawBody?.length) throw new ApiError('invalid_request');
   await handleWebhook(req.context, { headers: req.headers, rawBody: req.rawBody.toString() });
+  // The provider sends every traveller's events from a few addresses, so only forged ones count.
+  await req.releaseRateLimit();
   res.sendStatus(204);
 }

@@ -28,5 +28,5 @@ export async function getUnreadCount(req, res) {
 export async function postReadReceipt(req, res) {
   const { lastMessageId } = readReceiptSchema.parse(req.body);
   await markMessagesRead(req.context, req.user.id, lastMessageId);
-  res.status(204).end();
+  res.sendStatus(204);
 }

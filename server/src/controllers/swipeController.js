@@ -14,7 +14,7 @@ import { getSwipeStatus, swipeIn } from '../services/swipe/swipeIn.js';
 import { swipeOut } from '../services/swipe/swipeOut.js';
 import { getOwnTripRecord, listTripRecords } from '../services/swipe/trips.js';
 import { parseId } from './parseId.js';
-import { serializeSwipeTrip } from './serializeSwipeTrip.js';
+import { serializeSwipeTrip } from './serializers/swipeTrips.js';
 
 function serializeLocation({ area, nearest }) {
   return {

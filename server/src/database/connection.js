@@ -5,6 +5,8 @@ import { OperatorError } from '../OperatorError.js';
 import { isConnectionError } from './errors.js';
 
 const CONNECTION_TIMEOUT_MS = 5000;
+// Releases the row locks of a server that has vanished without closing its connections.
+const IDLE_TRANSACTION_TIMEOUT_MS = 60_000;
 
 // pg falls back on $USER only, which containers often lack; psql uses the account name.
 pg.defaults.user ??= userInfo().username;
@@ -41,6 +43,7 @@ export async function connectDatabase({ databaseUrl, databasePoolSize }, logger)
     connectionString: databaseUrl,
     max: databasePoolSize,
     connectionTimeoutMillis: CONNECTION_TIMEOUT_MS,
+    idle_in_transaction_session_timeout: IDLE_TRANSACTION_TIMEOUT_MS,
     keepAlive: true,
   });
   // An 'error' event with no listener ends the process. The pool listens to idle clients only.

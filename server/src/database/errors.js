@@ -14,21 +14,12 @@ const CONNECTION_SQLSTATE_PATTERN = /^(08|57P|53300)/;
 // pg reports these conditions with a message and no code.
 const CONNECTION_MESSAGE_PATTERN =
   /^(Connection terminated|timeout exceeded when trying to connect|Client .* is not queryable)/;
-const UNIQUE_VIOLATION = '23505';
-
-function getDriverError(error) {
-  return error instanceof DrizzleQueryError ? error.cause : error;
-}
 
 export function isConnectionError(error) {
-  const { code, message } = getDriverError(error);
+  const { code, message } = error instanceof DrizzleQueryError ? error.cause : error;
   return (
     SOCKET_ERROR_CODES.includes(code) ||
     CONNECTION_SQLSTATE_PATTERN.test(code) ||
     CONNECTION_MESSAGE_PATTERN.test(message)
   );
-}
-
-export function isUniqueViolation(error) {
-  return getDriverError(error).code === UNIQUE_VIOLATION;
 }

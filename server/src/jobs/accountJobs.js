@@ -1,8 +1,7 @@
 import { deleteExpiredAuthTokens } from '../services/accounts/authTokens.js';
 import { deleteExpiredSignInCodes } from '../services/accounts/signInCodes.js';
 import { deleteExpiredRateLimits } from '../services/rateLimits.js';
-
-const HOURLY = '17 * * * *';
+import { HOURLY } from './schedules.js';
 
 export const accountJobs = [
   { name: 'delete-expired-sign-in-codes', schedule: HOURLY, run: deleteExpiredSignInCodes },

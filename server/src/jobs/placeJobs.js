@@ -1,8 +1,14 @@
+import { EVERY_10_SECONDS, EVERY_MINUTE } from './schedules.js';
+
 export const placeJobs = [
-  { name: 'refresh-streets', schedule: '* * * * *', run: (context) => context.geography.refresh() },
+  {
+    name: 'refresh-streets',
+    schedule: EVERY_MINUTE,
+    run: (context) => context.geography.refresh(),
+  },
   {
     name: 'refresh-shared-transport',
-    schedule: '*/10 * * * * *',
+    schedule: EVERY_10_SECONDS,
     // Not awaited, so that a slow provider does not hold back the next poll of the others.
     run: (context) => context.sharedTransport.refreshInBackground(),
   },

@@ -1,9 +1,7 @@
 import { closeOverdueTrips } from '../services/swipe/autoClose.js';
 import { sendAutoCloseMails } from '../services/swipe/autoCloseMail.js';
 import { eraseExpiredSwipeStops } from '../services/swipe/erasure.js';
-
-const EVERY_30_SECONDS = '*/30 * * * * *';
-const NIGHTLY = '40 3 * * *';
+import { EVERY_30_SECONDS, NIGHTLY } from './schedules.js';
 
 export const swipeJobs = [
   { name: 'close-overdue-swipe-trips', schedule: EVERY_30_SECONDS, run: closeOverdueTrips },

@@ -1,4 +1,5 @@
 import { ApiError } from '../ApiError.js';
+import { isPriorityRequest } from './isPriorityRequest.js';
 
 // Even a saturated server serves one request per interval, in case a job is what keeps it busy.
 const ADMISSION_INTERVAL_MS = 20;
@@ -12,14 +13,14 @@ export function shedLoad({ maxBusyMs }) {
   let busySince = 0;
   let lastAdmittedAt = 0;
 
-  return (_req, _res, next) => {
+  return (req, _res, next) => {
     const now = performance.now();
     const { idle: idleTotalMs } = performance.eventLoopUtilization();
     if (idleTotalMs !== lastIdleTotalMs) busySince = now;
     lastIdleTotalMs = idleTotalMs;
 
     const isSaturated = now - busySince > maxBusyMs;
-    if (isSaturated && now - lastAdmittedAt < ADMISSION_INTERVAL_MS) {
+    if (isSaturated && now - lastAdmittedAt < ADMISSION_INTERVAL_MS && !isPriorityRequest(req)) {
       throw new ApiError('service_unavailable', { retryAfterSeconds: 1 });
     }
     lastAdmittedAt = now;

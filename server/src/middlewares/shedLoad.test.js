@@ -12,7 +12,7 @@ function sendRequests(t, requests) {
   return requests.map((request) => {
     currentRequest = request;
     try {
-      middleware({}, {}, () => {});
+      middleware({ path: request.path ?? '/api/places' }, {}, () => {});
       return 200;
     } catch (error) {
       return error.status;
@@ -34,3 +34,14 @@ test('a saturated server still serves one request per interval', (t) => {
   const statuses = sendRequests(t, [{ now: 0 }, { now: 600 }, { now: 610 }, { now: 620 }]);
   assert.deepEqual(statuses, [200, 200, 503, 200]);
 });
+
+for (const path of [
+  '/api/payments/webhook',
+  '/api/orders',
+  '/pay/orders/1/return',
+  '/api/health',
+]) {
+  test(`a saturated server serves ${path}`, (t) => {
+    assert.equal(sendRequests(t, [{ now: 0 }, { now: 600 }, { now: 601, path }]).at(-1), 200);
+  });
+}

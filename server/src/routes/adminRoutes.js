@@ -1,6 +1,6 @@
 import { ASSET_DIRECTORIES } from '@perron/backoffice/assets';
 import express, { Router } from 'express';
-import { showAuditLog } from '../controllers/admin/auditController.js';
+import * as audit from '../controllers/admin/auditController.js';
 import * as chats from '../controllers/admin/chatController.js';
 import * as disputes from '../controllers/admin/disputeController.js';
 import * as hours from '../controllers/admin/hoursController.js';
@@ -8,7 +8,7 @@ import * as orders from '../controllers/admin/orderController.js';
 import { captureFormError, sendErrorPage } from '../controllers/admin/pages.js';
 import * as reviews from '../controllers/admin/reviewController.js';
 import * as sessions from '../controllers/admin/sessionController.js';
-import { showTicketCheck, submitTicketCheck } from '../controllers/admin/ticketCheckController.js';
+import * as ticketChecks from '../controllers/admin/ticketCheckController.js';
 import { requireAgent, secureAdminRequest } from '../middlewares/adminSecurity.js';
 import { rejectUnknownRoute } from '../middlewares/handleErrors.js';
 
@@ -49,13 +49,13 @@ adminRoutes.get('/admin/chats/:userId', chats.showThread);
 addForm('/admin/chats/:userId', chats.submitReply, chats.showThread);
 adminRoutes.post('/admin/chats/:userId/resolution', chats.submitResolution);
 
-adminRoutes.get('/admin/ticket-check', showTicketCheck);
-addForm('/admin/ticket-check', submitTicketCheck, showTicketCheck);
+adminRoutes.get('/admin/ticket-check', ticketChecks.showTicketCheck);
+addForm('/admin/ticket-check', ticketChecks.submitTicketCheck, ticketChecks.showTicketCheck);
 
 adminRoutes.get('/admin/hours', hours.showHours);
 addForm('/admin/hours', hours.submitHoliday, hours.showHours);
 adminRoutes.post('/admin/hours/removal', hours.submitHolidayRemoval);
 
-adminRoutes.get('/admin/audit', showAuditLog);
+adminRoutes.get('/admin/audit', audit.showAuditLog);
 
 adminRoutes.use('/admin', rejectUnknownRoute, sendErrorPage);

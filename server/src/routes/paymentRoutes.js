@@ -1,19 +1,8 @@
 import path from 'node:path';
 import { fileURLToPath } from 'node:url';
 import express, { Router } from 'express';
-import {
-  createMethodSetup,
-  deleteSavedMethod,
-  receiveWebhook,
-  showMethodSetup,
-  showPaymentOptions,
-  showSavedMethods,
-} from '../controllers/paymentController.js';
-import {
-  cancelAndReturnToApp,
-  returnToApp,
-  showCardForm,
-} from '../controllers/paymentPageController.js';
+import * as payments from '../controllers/paymentController.js';
+import * as pages from '../controllers/paymentPageController.js';
 import { requireUser } from '../middlewares/requireUser.js';
 import { allowPayPalContent, setPaymentPageHeaders } from '../middlewares/setPaymentPageHeaders.js';
 
@@ -22,15 +11,18 @@ const FONT_DIRECTORY = path.dirname(
   fileURLToPath(import.meta.resolve('@fontsource-variable/inter/index.css')),
 );
 
-export const paymentRoutes = Router()
-  .get('/api/payment-options', showPaymentOptions)
-  .get('/api/payment-methods', requireUser, showSavedMethods)
-  .delete('/api/payment-methods/:id', requireUser, deleteSavedMethod)
-  .post('/api/payment-methods/setups', requireUser, createMethodSetup)
-  .get('/api/payment-methods/setups/:id', requireUser, showMethodSetup)
-  .post('/api/payments/webhook', receiveWebhook)
-  .use('/pay/assets', express.static(ASSET_DIRECTORY))
-  .use('/pay/fonts', express.static(FONT_DIRECTORY))
-  .get('/pay/:collection/:pageToken/card', setPaymentPageHeaders, allowPayPalContent, showCardForm)
-  .get('/pay/:collection/:pageToken/return', setPaymentPageHeaders, returnToApp)
-  .get('/pay/:collection/:pageToken/cancel', setPaymentPageHeaders, cancelAndReturnToApp);
+export const paymentRoutes = Router();
+
+paymentRoutes.get('/api/payment-options', payments.getPaymentOptions);
+paymentRoutes.get('/api/payment-methods', requireUser, payments.getSavedMethods);
+paymentRoutes.delete('/api/payment-methods/:id', requireUser, payments.deleteSavedMethod);
+paymentRoutes.post('/api/payment-methods/setups', requireUser, payments.postMethodSetup);
+paymentRoutes.get('/api/payment-methods/setups/:id', requireUser, payments.getMethodSetup);
+paymentRoutes.post('/api/payments/webhook', payments.postWebhook);
+
+paymentRoutes.use('/pay/assets', express.static(ASSET_DIRECTORY));
+paymentRoutes.use('/pay/fonts', express.static(FONT_DIRECTORY));
+paymentRoutes.use('/pay', setPaymentPageHeaders);
+paymentRoutes.get('/pay/:collection/:pageToken/card', allowPayPalContent, pages.showCardForm);
+paymentRoutes.get('/pay/:collection/:pageToken/return', pages.returnToApp);
+paymentRoutes.get('/pay/:collection/:pageToken/cancel', pages.cancelAndReturnToApp);

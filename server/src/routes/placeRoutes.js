@@ -1,8 +1,8 @@
 import { Router } from 'express';
-import { getNearestPlace, getPlaces, getWalk } from '../controllers/placeController.js';
+import * as places from '../controllers/placeController.js';
 
 export const placeRoutes = Router();
 
-placeRoutes.get('/api/places', getPlaces);
-placeRoutes.get('/api/places/nearest', getNearestPlace);
-placeRoutes.get('/api/walks', getWalk);
+placeRoutes.get('/api/places', places.getPlaces);
+placeRoutes.get('/api/places/nearest', places.getNearestPlace);
+placeRoutes.get('/api/walks', places.getWalk);

@@ -1,16 +1,10 @@
 import { Router } from 'express';
-import {
-  listDepartures,
-  listJourneys,
-  listNearbyStops,
-  showFares,
-  showJourney,
-} from '../controllers/planningController.js';
+import * as planning from '../controllers/planningController.js';
 
 export const planningRoutes = Router();
 
-planningRoutes.post('/api/journeys/search', listJourneys);
-planningRoutes.get('/api/journeys/:id', showJourney);
-planningRoutes.get('/api/stops/nearby', listNearbyStops);
-planningRoutes.get('/api/stops/:id/departures', listDepartures);
-planningRoutes.get('/api/fares', showFares);
+planningRoutes.post('/api/journeys/search', planning.postSearch);
+planningRoutes.get('/api/journeys/:id', planning.getLiveJourney);
+planningRoutes.get('/api/stops/nearby', planning.getNearbyStops);
+planningRoutes.get('/api/stops/:id/departures', planning.getDepartures);
+planningRoutes.get('/api/fares', planning.getFares);

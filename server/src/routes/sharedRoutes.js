@@ -1,7 +1,7 @@
 import { Router } from 'express';
-import { getBikeOffer, getSharedStations } from '../controllers/sharedController.js';
+import * as shared from '../controllers/sharedController.js';
 
 export const sharedRoutes = Router();
 
-sharedRoutes.get('/api/shared-stations', getSharedStations);
-sharedRoutes.get('/api/journeys/:id/bike-offer', getBikeOffer);
+sharedRoutes.get('/api/shared-stations', shared.getSharedStations);
+sharedRoutes.get('/api/journeys/:id/bike-offer', shared.getBikeOffer);

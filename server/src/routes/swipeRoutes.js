@@ -1,28 +1,17 @@
 import { Router } from 'express';
-import {
-  getArea,
-  getQuote,
-  getStatus,
-  getStops,
-  getTrip,
-  getTrips,
-  postDispute,
-  postPayment,
-  postTrip,
-  postTripEnd,
-} from '../controllers/swipeController.js';
+import * as swipe from '../controllers/swipeController.js';
 import { requireUser } from '../middlewares/requireUser.js';
 
 export const swipeRoutes = Router();
 
-swipeRoutes.get('/api/swipe/area', getArea);
-swipeRoutes.get('/api/swipe/stops', getStops);
-swipeRoutes.get('/api/swipe/status', requireUser, getStatus);
+swipeRoutes.get('/api/swipe/area', swipe.getArea);
+swipeRoutes.get('/api/swipe/stops', swipe.getStops);
+swipeRoutes.get('/api/swipe/status', requireUser, swipe.getStatus);
 
-swipeRoutes.get('/api/swipe/trips', requireUser, getTrips);
-swipeRoutes.post('/api/swipe/trips', requireUser, postTrip);
-swipeRoutes.get('/api/swipe/trips/:id', requireUser, getTrip);
-swipeRoutes.get('/api/swipe/trips/:id/quote', requireUser, getQuote);
-swipeRoutes.post('/api/swipe/trips/:id/end', requireUser, postTripEnd);
-swipeRoutes.post('/api/swipe/trips/:id/dispute', requireUser, postDispute);
-swipeRoutes.post('/api/swipe/trips/:id/payment', requireUser, postPayment);
+swipeRoutes.get('/api/swipe/trips', requireUser, swipe.getTrips);
+swipeRoutes.post('/api/swipe/trips', requireUser, swipe.postTrip);
+swipeRoutes.get('/api/swipe/trips/:id', requireUser, swipe.getTrip);
+swipeRoutes.get('/api/swipe/trips/:id/quote', requireUser, swipe.getQuote);
+swipeRoutes.post('/api/swipe/trips/:id/end', requireUser, swipe.postTripEnd);
+swipeRoutes.post('/api/swipe/trips/:id/dispute', requireUser, swipe.postDispute);
+swipeRoutes.post('/api/swipe/trips/:id/payment', requireUser, swipe.postPayment);

@@ -1,5 +1,5 @@
 import { readCatalogue } from '@perron/locales/catalogueFiles';
-import { matchLanguage } from '@perron/locales/languages';
+import { getLanguage, matchLanguage } from '@perron/locales/languages';
 import { createTranslators } from '@perron/locales/translator';
 
 const translators = createTranslators(readCatalogue);
@@ -12,4 +12,10 @@ export function getTranslator(language) {
 /** Returns the date, duration, distance and price formatters for `language`. */
 export function getFormatters(language) {
   return translators.getFormatters(matchLanguage(language));
+}
+
+/** Returns the values of the HTML `lang` and `dir` attributes for text translated to `language`. */
+export function getDocumentLanguage(language) {
+  const { tag, direction } = getLanguage(matchLanguage(language));
+  return { language: tag, direction };
 }

@@ -1,9 +1,11 @@
 import assert from 'node:assert/strict';
 import { after, test } from 'node:test';
 import { sql } from 'drizzle-orm';
+import { signWebhook } from '@perron/dev/stand-ins/payments/provider';
 import { createLogger } from '@perron/server/config/logger';
 import { sendMail } from '@perron/server/services/mail/sendMail';
 import { createUniqueEmail, startTestServer } from '../../support/startTestServer.js';
+import { waitForBlockedQuery } from '../../support/testDatabase.js';
 
 const server = await startTestServer();
 const { database, settings } = server.context;
@@ -23,12 +25,8 @@ function startInstanceWithSettings(overrides) {
 }
 
 async function terminateBlockedConnection() {
-  let rowCount = 0;
-  while (rowCount === 0) {
-    ({ rowCount } = await database.execute(sql`
-      select pg_terminate_backend(pid) from pg_stat_activity
-      where datname = current_database() and wait_event_type = 'Lock'`));
-  }
+  const pid = await waitForBlockedQuery(database);
+  await database.execute(sql`select pg_terminate_backend(${pid})`);
 }
 
 test('the health check passes once the timetable is loaded', async () => {
@@ -98,6 +96,30 @@ test('without a proxy, X-Forwarded-For is ignored', async () => {
   const { api } = await startInstanceWithSettings({ requestsPerMinute: 1 });
   await api.get('/api/health').set('X-Forwarded-For', '192.0.2.1').expect(200);
   await api.get('/api/health').set('X-Forwarded-For', '192.0.2.2').expect(429);
+});
+
+test('searches from a shared address do not use up the limit for its orders', async () => {
+  const { api } = await startInstanceWithSettings({ requestsPerMinute: 1 });
+  await api.get('/api/places?q=utrecht').expect(200);
+  await api.get('/api/orders').expect(401);
+});
+
+test('authentic webhooks do not count towards the rate limit', async () => {
+  const { api } = await startInstanceWithSettings({ requestsPerMinute: 1 });
+  const postWebhook = () => api.post('/api/payments/webhook').set(signWebhook('{}')).send({});
+  await postWebhook().expect(204);
+  await postWebhook().expect(204);
+});
+
+test('completed sign-ins do not count towards the limit of their client', async () => {
+  const { api } = await startInstanceWithSettings({ signInRequestsPerHour: 2 });
+  for (const email of [createUniqueEmail(), createUniqueEmail()]) {
+    await api.post('/api/auth/codes').send({ email }).expect(204);
+    await api
+      .post('/api/auth/tokens')
+      .send({ email, code: server.getMailedCode(email) })
+      .expect(200);
+  }
 });
 
 test('one client cannot request codes for many addresses', async () => {

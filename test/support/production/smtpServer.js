@@ -3,7 +3,7 @@ import { text } from 'node:stream/consumers';
 import { SMTPServer } from 'smtp-server';
 
 /** Starts a loopback SMTP server. `listMessages(address)` returns the raw messages to it. */
-export async function startSmtpServer() {
+export async function startSmtpServer(serverOptions) {
   const messagesByAddress = new Map();
   const listMessages = (address) => messagesByAddress.get(address) ?? [];
 
@@ -18,6 +18,7 @@ export async function startSmtpServer() {
         callback();
       }, callback);
     },
+    ...serverOptions,
   });
   // A server that is killed resets its connections.
   smtpServer.on('error', (error) => {

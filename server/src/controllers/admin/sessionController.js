@@ -18,7 +18,7 @@ export async function showCodeForm(req, res) {
 export async function submitEmail(req, res) {
   await requestAgentCode(req.context, {
     ...emailFormSchema.parse(req.body),
-    clientAddress: req.ip,
+    clientAddress: req.clientAddress,
   });
   await showCodeForm(req, res);
 }
@@ -26,7 +26,7 @@ export async function submitEmail(req, res) {
 export async function submitCode(req, res) {
   const token = await signInAgent(req.context, {
     ...codeFormSchema.parse(req.body),
-    clientAddress: req.ip,
+    clientAddress: req.clientAddress,
   });
   res.cookie(SESSION_COOKIE, token, getCookieOptions(req)).redirect(303, '/admin');
 }

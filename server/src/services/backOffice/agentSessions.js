@@ -1,22 +1,16 @@
-import { randomBytes } from 'node:crypto';
 import { addHours } from 'date-fns/addHours';
 import { and, eq, gt, isNull, lte } from 'drizzle-orm';
 import { SIGN_IN_CODE_LIFETIME_MINUTES } from '@perron/rules/accounts';
 import { ApiError } from '../../ApiError.js';
 import { agents, agentSessions } from '../../models/agents.js';
+import { generateToken, hashToken } from '../accounts/sessionTokens.js';
 import { createSignInCode, redeemSignInCode } from '../accounts/signInCodes.js';
-import { createKeyedHash } from '../hashing.js';
 import { sendMail } from '../mail/sendMail.js';
 import { findAgent } from './agents.js';
 import { recordAction } from './auditLog.js';
 
 const AUDIENCE = 'agent';
-const TOKEN_BYTE_LENGTH = 32;
 const SESSION_LIFETIME_HOURS = 10;
-
-function hashToken(context, token) {
-  return createKeyedHash(context, ['agent-session', token]);
-}
 
 /** Mails a code if `email` is an agent's. Every address gets the same limits and response. */
 export async function requestAgentCode(context, { email, clientAddress }) {
@@ -30,19 +24,17 @@ export async function requestAgentCode(context, { email, clientAddress }) {
     subject: 'Your Perron back office code',
     highlight: code,
     paragraphs: [`Enter this code within ${SIGN_IN_CODE_LIFETIME_MINUTES} minutes to sign in.`],
-  }).catch((error) =>
-    context.logger.error({ errorCode: error.code }, 'Sending an agent code failed'),
-  );
+  }).catch((error) => context.logger.error({ err: error }, 'Sending an agent code failed'));
 }
 
 /** Starts a session for `agent` and returns its token. */
 export async function startAgentSession(context, agent) {
-  const token = randomBytes(TOKEN_BYTE_LENGTH).toString('base64url');
+  const token = generateToken();
   const expiresAt = addHours(context.clock.now(), SESSION_LIFETIME_HOURS);
   await context.database.transaction(async (transaction) => {
     await transaction
       .insert(agentSessions)
-      .values({ tokenHash: hashToken(context, token), agentId: agent.id, expiresAt });
+      .values({ tokenHash: hashToken(token), agentId: agent.id, expiresAt });
     await recordAction(context, transaction, agent, { action: 'signed_in' });
   });
   return token;
@@ -58,9 +50,7 @@ export async function signInAgent(context, { email, code, clientAddress }) {
 
 export async function signOutAgent(context, agent, token) {
   await context.database.transaction(async (transaction) => {
-    await transaction
-      .delete(agentSessions)
-      .where(eq(agentSessions.tokenHash, hashToken(context, token)));
+    await transaction.delete(agentSessions).where(eq(agentSessions.tokenHash, hashToken(token)));
     await recordAction(context, transaction, agent, { action: 'signed_out' });
   });
 }
@@ -72,7 +62,7 @@ export async function findAgentByToken(context, token) {
     .innerJoin(agents, eq(agents.id, agentSessions.agentId))
     .where(
       and(
-        eq(agentSessions.tokenHash, hashToken(context, token)),
+        eq(agentSessions.tokenHash, hashToken(token)),
         gt(agentSessions.expiresAt, context.clock.now()),
         isNull(agents.removedAt),
       ),

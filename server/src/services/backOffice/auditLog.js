@@ -1,5 +1,6 @@
 import { subHours } from 'date-fns/subHours';
 import { and, desc, eq, gt, lt, or } from 'drizzle-orm';
+import { fetchPage } from '../../database/pagination.js';
 import { agents } from '../../models/agents.js';
 import { auditEntries } from '../../models/auditEntries.js';
 import { orders } from '../../models/orders.js';
@@ -53,7 +54,7 @@ export function listSubjectEntries({ database }, subject) {
 /** Returns one page of the whole log, newest first, starting below the entry id `cursor`. */
 export async function listAuditEntries({ database }, cursor) {
   const condition = cursor ? lt(auditEntries.id, cursor) : undefined;
-  const rows = await selectEntries(database, condition).limit(PAGE_SIZE + 1);
-  const auditLog = rows.slice(0, PAGE_SIZE);
-  return { auditLog, nextCursor: rows.length > PAGE_SIZE ? auditLog.at(-1).entry.id : null };
+  const query = selectEntries(database, condition);
+  const { rows, nextCursor } = await fetchPage(query, PAGE_SIZE, ({ entry }) => entry.id);
+  return { auditLog: rows, nextCursor };
 }

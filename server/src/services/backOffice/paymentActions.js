@@ -1,9 +1,6 @@
 // Each action commits with its audit entry. The payment provider is called after the commit.
-import { eq } from 'drizzle-orm';
-import { ApiError } from '../../ApiError.js';
-import { refunds } from '../../models/refunds.js';
 import { resolvePaymentReview } from '../orders/orderReviews.js';
-import { sendRefund } from '../refunds/refundDelivery.js';
+import { getRefund, sendRefund } from '../refunds/refundDelivery.js';
 import { requestOrderRefund } from '../refunds/refundRequests.js';
 import { settleDispute } from '../swipe/disputes.js';
 import { recordAction } from './auditLog.js';
@@ -47,9 +44,7 @@ export async function settleTrip(context, agent, { tripId, fareCents, reason }) 
 
 export async function retryRefund(context, agent, refundId) {
   const { database } = context;
-  const [refund] = await database.select().from(refunds).where(eq(refunds.id, refundId));
-  if (!refund) throw new ApiError('not_found');
-  const { orderId, amountCents } = refund;
+  const { orderId, amountCents } = await getRefund(database, refundId);
   await recordAction(context, database, agent, { action: 'refund_retried', orderId, amountCents });
   await sendRefund(context, refundId);
 }

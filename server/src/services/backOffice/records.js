@@ -1,28 +1,20 @@
-import { desc, eq } from 'drizzle-orm';
+import { eq } from 'drizzle-orm';
 import { z } from 'zod';
 import { getRefundError } from '@perron/rules/orders';
 import { getTicketStatus } from '@perron/rules/tickets';
-import { orders } from '../../models/orders.js';
 import { swipeTrips } from '../../models/swipeTrips.js';
-import { users } from '../../models/users.js';
-import { findOrders, getOrderRecord } from '../orders/orderLookup.js';
+import {
+  findOrders,
+  getOrderRecord,
+  listLatestOrders,
+  normalizeSearchText,
+} from '../orders/orderLookup.js';
 import { getSwipeTripRecord } from '../swipe/trips.js';
 import { checkQrPayload } from '../tickets/inspection.js';
 import { listSubjectEntries, recordAction, recordView } from './auditLog.js';
 
-const LATEST_ORDER_COUNT = 10;
-
-function listLatestOrders({ database }) {
-  return database
-    .select({ order: orders, email: users.email })
-    .from(orders)
-    .leftJoin(users, eq(users.id, orders.userId))
-    .orderBy(desc(orders.number))
-    .limit(LATEST_ORDER_COUNT);
-}
-
 async function findSwipeTripId({ database }, text) {
-  const id = z.guid().safeParse(text.replace(/\s/g, '')).data;
+  const id = z.guid().safeParse(normalizeSearchText(text)).data;
   const exists = id && (await database.$count(swipeTrips, eq(swipeTrips.id, id))) > 0;
   return exists ? id : null;
 }

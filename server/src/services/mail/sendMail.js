@@ -1,5 +1,5 @@
 import { Eta } from 'eta';
-import i18next from 'i18next';
+import { getDocumentLanguage } from '../translation.js';
 
 const templates = new Eta({ views: import.meta.dirname, cache: true });
 
@@ -17,8 +17,7 @@ export async function sendMail(
   { to, language, subject, highlight, paragraphs = [], rows = [] },
 ) {
   const content = {
-    language,
-    direction: i18next.dir(language),
+    ...getDocumentLanguage(language),
     subject,
     highlight,
     paragraphs,

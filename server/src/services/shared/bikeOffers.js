@@ -1,4 +1,5 @@
-import { addMinutes, differenceInMinutes } from 'date-fns';
+import { addMinutes } from 'date-fns/addMinutes';
+import { differenceInMinutes } from 'date-fns/differenceInMinutes';
 import { encodeShape, getDistanceMeters } from '@perron/rules/geometry';
 import { isRide } from '@perron/rules/journeys';
 import { listSharedStations } from './sharedStations.js';

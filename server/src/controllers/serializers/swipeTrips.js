@@ -1,6 +1,6 @@
 import { getAutoCloseTime } from '@perron/rules/swipe';
-import { isUnpaid } from '../services/swipe/trips.js';
-import { signQrPayload } from '../services/tickets/qrPayloads.js';
+import { isUnpaid } from '../../services/swipe/trips.js';
+import { signQrPayload } from '../../services/tickets/qrPayloads.js';
 
 function signTrip(context, trip) {
   return signQrPayload(context, {

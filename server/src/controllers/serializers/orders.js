@@ -2,7 +2,7 @@ import { getOperators } from '@perron/rules/orderJourneys';
 import { getTicketStatus } from '@perron/rules/tickets';
 
 /** Returns the API shape of each ticket of `order`. */
-export function toTicketsJson(order, now) {
+export function serializeTickets(order, now) {
   const { operatorNames } = getOperators(order.journey);
   return order.tickets.map((ticket) => ({
     id: ticket.id,
@@ -22,7 +22,7 @@ export function toTicketsJson(order, now) {
   }));
 }
 
-export function toOrderJson(order, now) {
+export function serializeOrder(order, now) {
   return {
     id: order.id,
     reference: order.reference,
@@ -45,6 +45,6 @@ export function toOrderJson(order, now) {
     createdAt: order.createdAt,
     paidAt: order.paidAt,
     redirectUrl: order.status === 'pending' ? order.redirectUrl : null,
-    tickets: toTicketsJson(order, now),
+    tickets: serializeTickets(order, now),
   };
 }
