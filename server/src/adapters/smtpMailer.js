@@ -11,7 +11,12 @@ export function createSmtpMailer({ settings }) {
   });
   return {
     async send({ to, subject, text, html }) {
-      await transport.sendMail({ from: settings.mailFrom, to, subject, text, html });
+      try {
+        await transport.sendMail({ from: settings.mailFrom, to, subject, text, html });
+      } catch ({ code, command, responseCode }) {
+        // The original message quotes the server's reply, which would put the recipient in the log.
+        throw new Error(`SMTP failed: ${JSON.stringify({ code, command, responseCode })}`);
+      }
     },
   };
 }

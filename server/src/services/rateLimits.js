@@ -19,8 +19,7 @@ function createRateLimitError(counter, now) {
   return new ApiError('rate_limited', { retryAfterSeconds });
 }
 
-/** Counts one event for `key` and returns the counter, whether or not it exceeds `limit`. */
-export async function incrementRateLimit(context, limit, key) {
+async function incrementCounter(context, limit, key) {
   const now = context.clock.now();
   const isExpired = lte(rateLimits.expiresAt, now);
   const [counter] = await context.database
@@ -42,9 +41,14 @@ export async function incrementRateLimit(context, limit, key) {
   return counter;
 }
 
+/** Counts one event for `key` atomically, and returns whether it is within `limit`. */
+export async function tryConsumeRateLimit(context, limit, key) {
+  return (await incrementCounter(context, limit, key)).count <= limit.maxCount;
+}
+
 /** Counts one event for `key` atomically, and throws `rate_limited` if it exceeds `limit`. */
 export async function consumeRateLimit(context, limit, key) {
-  const counter = await incrementRateLimit(context, limit, key);
+  const counter = await incrementCounter(context, limit, key);
   if (counter.count > limit.maxCount) throw createRateLimitError(counter, context.clock.now());
 }
 
@@ -62,6 +66,14 @@ export async function assertBelowRateLimit(context, limit, key) {
       ),
     );
   if (counter) throw createRateLimitError(counter, now);
+}
+
+/** Takes back `eventCount` events that were counted for `key`. */
+export async function releaseRateLimit(context, limit, key, eventCount) {
+  await context.database
+    .update(rateLimits)
+    .set({ count: sql`greatest(${rateLimits.count} - ${eventCount}, 0)` })
+    .where(matchCounter(context, limit, key));
 }
 
 export async function resetRateLimit(context, limit, key) {

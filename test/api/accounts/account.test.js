@@ -139,7 +139,7 @@ describe('account deletion', () => {
     await t.test('erases where it travelled', async () => {
       const tripRows = await database.select().from(swipeTrips).where(eq(swipeTrips.id, trip.id));
       const orderRows = await database.select().from(orders).where(eq(orders.id, order.id));
-      assert.doesNotMatch(JSON.stringify([tripRows, orderRows]), /"lat"/);
+      assert.doesNotMatch(JSON.stringify([tripRows, orderRows]), /"lat"|"line"/);
     });
 
     await t.test('deletes its saved card', async () => {

@@ -1,18 +1,13 @@
-import { createHash, randomBytes } from 'node:crypto';
 import { addHours } from 'date-fns/addHours';
 import { and, eq, gt, lte } from 'drizzle-orm';
 import { authTokens } from '../../models/authTokens.js';
 import { users } from '../../models/users.js';
+import { generateToken, hashToken } from './sessionTokens.js';
 
-const TOKEN_BYTE_LENGTH = 32;
 const TOKEN_LIFETIME_HOURS = 90 * 24;
 
-function hashToken(token) {
-  return createHash('sha256').update(token).digest('base64url');
-}
-
 export async function issueAuthToken({ database, clock }, userId) {
-  const token = randomBytes(TOKEN_BYTE_LENGTH).toString('base64url');
+  const token = generateToken();
   const expiresAt = addHours(clock.now(), TOKEN_LIFETIME_HOURS);
   await database.insert(authTokens).values({ tokenHash: hashToken(token), userId, expiresAt });
   return token;

@@ -1,43 +1,30 @@
 import { randomInt } from 'node:crypto';
 import { addMinutes } from 'date-fns/addMinutes';
 import { and, eq, gt, lt, lte, sql } from 'drizzle-orm';
-import {
-  SIGN_IN_CODE_COOLDOWN_SECONDS,
-  SIGN_IN_CODE_LENGTH,
-  SIGN_IN_CODE_LIFETIME_MINUTES,
-} from '@perron/rules/accounts';
+import { SIGN_IN_CODE_LENGTH, SIGN_IN_CODE_LIFETIME_MINUTES } from '@perron/rules/accounts';
 import { ApiError } from '../../ApiError.js';
 import { signInCodes } from '../../models/signInCodes.js';
 import { createKeyedHash } from '../hashing.js';
 import { sendMail } from '../mail/sendMail.js';
-import { consumeRateLimit, resetRateLimit } from '../rateLimits.js';
 import { getFormatters, getTranslator } from '../translation.js';
+import {
+  consumeClientLimit,
+  consumeSendLimits,
+  resetSendCooldown,
+  resetSignInLimits,
+  tryConsumeAttemptLimit,
+} from './signInLimits.js';
 
 const MAX_ATTEMPTS_PER_CODE = 5;
-const HOUR_SECONDS = 3600;
-
-// These limits are per email address, and none depends on whether the address has an account.
-const SEND_COOLDOWN = {
-  name: 'code-cooldown',
-  maxCount: 1,
-  windowSeconds: SIGN_IN_CODE_COOLDOWN_SECONDS,
-};
-const SEND_LIMIT = { name: 'code-sends', maxCount: 6, windowSeconds: HOUR_SECONDS };
-const ATTEMPT_LIMIT = { name: 'code-attempts', maxCount: 15, windowSeconds: 6 * HOUR_SECONDS };
 
 /** `audience` (traveller or agent) keeps the codes and limits of the two kinds of account apart. */
-function getRecipientKey(context, { audience, email }) {
-  return createKeyedHash(context, ['sign-in-recipient', audience, email]);
+function getKeys(context, { audience, email, clientAddress }) {
+  const recipientKey = createKeyedHash(context, ['sign-in-recipient', audience, email]);
+  return { recipientKey, clientAddress };
 }
 
 function hashCode(context, recipientKey, code) {
   return createKeyedHash(context, ['sign-in-code', recipientKey, code]);
-}
-
-async function consumeClientLimit(context, clientAddress) {
-  const maxCount = context.settings.signInRequestsPerHour;
-  const limit = { name: 'sign-in-requests', maxCount, windowSeconds: HOUR_SECONDS };
-  await consumeRateLimit(context, limit, clientAddress);
 }
 
 async function storeNewCode(context, recipientKey) {
@@ -54,7 +41,7 @@ async function storeNewCode(context, recipientKey) {
   return code;
 }
 
-function composeCodeMail({ email, language = 'en' }, code) {
+function composeCodeMail({ email, language }, code) {
   const t = getTranslator(language);
   const duration = getFormatters(language).formatDuration(SIGN_IN_CODE_LIFETIME_MINUTES);
   return {
@@ -68,11 +55,10 @@ function composeCodeMail({ email, language = 'en' }, code) {
 
 /** Stores and returns a new code for `request`: `{ audience, email, clientAddress }`. */
 export async function createSignInCode(context, request) {
-  const recipientKey = getRecipientKey(context, request);
-  await consumeClientLimit(context, request.clientAddress);
-  await consumeRateLimit(context, SEND_COOLDOWN, recipientKey);
-  await consumeRateLimit(context, SEND_LIMIT, recipientKey);
-  return storeNewCode(context, recipientKey);
+  const keys = getKeys(context, request);
+  await consumeClientLimit(context, keys);
+  await consumeSendLimits(context, keys);
+  return storeNewCode(context, keys.recipientKey);
 }
 
 /** Creates a code for `request` and mails it in `request.language`. */
@@ -81,9 +67,8 @@ export async function sendSignInCode(context, request) {
   try {
     await sendMail(context, composeCodeMail(request, code));
   } catch (error) {
-    // SMTP replies quote the recipient, so only the error code is logged.
-    context.logger.error({ errorCode: error.code }, 'Sending a sign-in code failed');
-    await resetRateLimit(context, SEND_COOLDOWN, getRecipientKey(context, request));
+    context.logger.error({ err: error }, 'Sending a sign-in code failed');
+    await resetSendCooldown(context, getKeys(context, request));
     throw new ApiError('service_unavailable');
   }
 }
@@ -102,7 +87,6 @@ async function countAttempt(context, recipientKey) {
     )
     .returning();
   if (!storedCode) throw new ApiError('code_expired');
-  await consumeRateLimit(context, ATTEMPT_LIMIT, recipientKey);
 }
 
 /** Compares and deletes in one statement, which makes a code single-use. */
@@ -120,13 +104,15 @@ async function deleteMatchingCode(context, recipientKey, code) {
 
 /** Consumes `request.code`, or throws `code_incorrect`, `code_expired` or `rate_limited`. */
 export async function redeemSignInCode(context, request) {
-  const recipientKey = getRecipientKey(context, request);
-  await consumeClientLimit(context, request.clientAddress);
-  await countAttempt(context, recipientKey);
-  await deleteMatchingCode(context, recipientKey, request.code);
-  for (const limit of [SEND_COOLDOWN, SEND_LIMIT, ATTEMPT_LIMIT]) {
-    await resetRateLimit(context, limit, recipientKey);
-  }
+  const keys = getKeys(context, request);
+  await consumeClientLimit(context, keys);
+  await countAttempt(context, keys.recipientKey);
+  const isWithinAttemptLimit = await tryConsumeAttemptLimit(context, keys);
+  await deleteMatchingCode(context, keys.recipientKey, request.code);
+  await resetSignInLimits(context, keys);
+  // Over the limit, a correct code only resets it and the next code signs in. So a stranger's
+  // guesses cost the owner one more mail, and a guess over the limit never gets a token.
+  if (!isWithinAttemptLimit) throw new ApiError('code_expired');
 }
 
 export async function deleteExpiredSignInCodes({ database, clock }) {

@@ -13,9 +13,23 @@ export async function findOrCreateUser({ database, clock }, { email, ...profile 
   return user;
 }
 
-/** Locks the user's row until `transaction` ends, which serializes it with account deletion. */
+/** Returns null for a deleted account, whose orders and trips have a null `userId`. */
+export async function findUser(database, userId) {
+  const [user] = await database.select().from(users).where(eq(users.id, userId));
+  return user ?? null;
+}
+
+/**
+ * Locks the user's row until `transaction` ends. Locks are taken in the order user, trip, order.
+ * FOR UPDATE would also block the foreign-key checks of a transaction that already holds a trip or
+ * an order, and so deadlock with it.
+ */
 export async function lockUser(transaction, userId) {
-  const [user] = await transaction.select().from(users).where(eq(users.id, userId)).for('update');
+  const [user] = await transaction
+    .select()
+    .from(users)
+    .where(eq(users.id, userId))
+    .for('no key update');
   if (!user) throw new ApiError('unauthorized');
   return user;
 }
