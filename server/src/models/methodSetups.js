@@ -1,6 +1,5 @@
-import { isNotNull } from 'drizzle-orm';
 import { index, pgTable, text, uuid } from 'drizzle-orm/pg-core';
-import { instant } from '../database/columns.js';
+import { instant, sparseIndex } from '../database/columns.js';
 import { users } from './users.js';
 
 /** Attempts to save a payment method without buying. */
@@ -22,6 +21,6 @@ export const methodSetups = pgTable(
   },
   (table) => [
     index('method_setups_user_id_index').on(table.userId),
-    index('method_setups_check_due_index').on(table.checkDueAt).where(isNotNull(table.checkDueAt)),
+    sparseIndex('method_setups_check_due_index', table.checkDueAt),
   ],
 );

@@ -12,7 +12,7 @@ import {
   uniqueIndex,
   uuid,
 } from 'drizzle-orm/pg-core';
-import { instant } from '../database/columns.js';
+import { instant, sparseIndex } from '../database/columns.js';
 import { users } from './users.js';
 
 export const orderStatus = pgEnum('order_status', [
@@ -22,10 +22,6 @@ export const orderStatus = pgEnum('order_status', [
   'refunded',
   'cancelled',
 ]);
-
-function createSparseIndex(name, column) {
-  return index(name).on(column).where(isNotNull(column));
-}
 
 export const orders = pgTable(
   'orders',
@@ -90,10 +86,10 @@ export const orders = pgTable(
     index('orders_user_failure_index')
       .on(table.userId, table.failedAt)
       .where(isNotNull(table.failedAt)),
-    createSparseIndex('orders_swipe_trip_id_index', table.swipeTripId),
-    createSparseIndex('orders_review_index', table.reviewReason),
-    createSparseIndex('orders_payment_check_due_index', table.paymentCheckDueAt),
-    createSparseIndex('orders_receipt_due_index', table.receiptDueAt),
-    createSparseIndex('orders_arrival_check_due_index', table.arrivalCheckDueAt),
+    sparseIndex('orders_swipe_trip_id_index', table.swipeTripId),
+    sparseIndex('orders_review_index', table.reviewReason),
+    sparseIndex('orders_payment_check_due_index', table.paymentCheckDueAt),
+    sparseIndex('orders_receipt_due_index', table.receiptDueAt),
+    sparseIndex('orders_arrival_check_due_index', table.arrivalCheckDueAt),
   ],
 );

@@ -1,6 +1,5 @@
-import { isNotNull } from 'drizzle-orm';
 import { bigint, index, pgTable, text, uuid } from 'drizzle-orm/pg-core';
-import { instant } from '../database/columns.js';
+import { instant, sparseIndex } from '../database/columns.js';
 import { users } from './users.js';
 
 /** Methods saved in the provider's vault. Card numbers never reach this server. */
@@ -20,8 +19,6 @@ export const paymentMethods = pgTable(
   },
   (table) => [
     index('payment_methods_user_id_index').on(table.userId),
-    index('payment_methods_deletion_due_index')
-      .on(table.deletionDueAt)
-      .where(isNotNull(table.deletionDueAt)),
+    sparseIndex('payment_methods_deletion_due_index', table.deletionDueAt),
   ],
 );

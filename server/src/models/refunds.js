@@ -1,6 +1,6 @@
-import { isNotNull, sql } from 'drizzle-orm';
+import { sql } from 'drizzle-orm';
 import { check, index, integer, pgTable, text, uuid } from 'drizzle-orm/pg-core';
-import { instant } from '../database/columns.js';
+import { instant, sparseIndex } from '../database/columns.js';
 import { orders } from './orders.js';
 
 export const refunds = pgTable(
@@ -29,6 +29,6 @@ export const refunds = pgTable(
   (table) => [
     check('refunds_amount_is_positive', sql`amount_cents > 0`),
     index('refunds_order_id_index').on(table.orderId),
-    index('refunds_attempt_due_index').on(table.attemptDueAt).where(isNotNull(table.attemptDueAt)),
+    sparseIndex('refunds_attempt_due_index', table.attemptDueAt),
   ],
 );

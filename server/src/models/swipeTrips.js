@@ -10,7 +10,7 @@ import {
   uniqueIndex,
   uuid,
 } from 'drizzle-orm/pg-core';
-import { instant } from '../database/columns.js';
+import { instant, sparseIndex } from '../database/columns.js';
 import { users } from './users.js';
 
 export const swipeTripStatus = pgEnum('swipe_trip_status', [
@@ -60,9 +60,10 @@ export const swipeTrips = pgTable(
     index('swipe_trips_disputed_index')
       .on(table.disputedAt)
       .where(sql`status = 'disputed'`),
-    index('swipe_trips_mail_due_index')
-      .on(table.mailDueAt)
-      .where(sql`mail_due_at is not null`),
+    sparseIndex('swipe_trips_mail_due_index', table.mailDueAt),
     index('swipe_trips_started_index').on(table.startedAt),
+    index('swipe_trips_unerased_index')
+      .on(table.startedAt)
+      .where(sql`start_stop is not null`),
   ],
 );

@@ -127,6 +127,14 @@ describe('declined charge', () => {
     await postSwipeIn(api).expect(201);
   });
 
+  test('is retried more slowly after five declines', async () => {
+    const { api, trip } = await startSwipeTrip(server, DECLINING_CARD);
+    await endSwipeTrip(api, trip);
+    const postPayment = () => api.post(`/api/swipe/trips/${trip.id}/payment`);
+    for (let retryIndex = 0; retryIndex < 4; retryIndex += 1) await postPayment().expect(200);
+    assert.equal((await postPayment()).body.error.code, 'too_many_declines');
+  });
+
   test('is paid once when two payments race the reconciling job', async () => {
     const { api, trip } = await createAutoClosedTrip(DECLINING_CARD);
     await saveCard(api);

@@ -1,6 +1,7 @@
 import assert from 'node:assert/strict';
 import { after, describe, test } from 'node:test';
 import { SAMPLE_POSITIONS } from '@perron/dev/sample/positions';
+import { lockUser } from '@perron/server/services/accounts/users';
 import { checkQrPayload } from '@perron/server/services/tickets/inspection';
 import { startTestServer } from '../../support/startTestServer.js';
 import {
@@ -16,6 +17,7 @@ import {
 
 // Maastricht, Station to Markt: the base fare of 108 plus 1.1 km at 18.6 cents.
 const MARKT_FARE_CENTS = 129;
+const DEADLOCK_TIMEOUT_MS = 30_000;
 
 const server = await startTestServer();
 after(() => server.close());
@@ -133,6 +135,32 @@ describe('swiping out', () => {
     server.clock.advanceMinutes(2.1);
     const body = { position: trip.startStop, endedAt: trip.startedAt };
     assert.equal((await endSwipeTrip(api, trip, body)).fareCents, 108);
+  });
+
+  test('is free within range of the start stop, although another stop is nearer', async () => {
+    const { api, trip } = await startSwipeTrip(server, { position: getStopPosition('mt-markt') });
+    const { lat, lon } = getStopPosition('vrijthof');
+    // 127 m from Markt and 85 m from Vrijthof.
+    const position = {
+      lat: 0.4 * trip.startStop.lat + 0.6 * lat,
+      lon: 0.4 * trip.startStop.lon + 0.6 * lon,
+    };
+    assert.equal((await endSwipeTrip(api, trip, { position })).fareCents, 0);
+  });
+
+  test('costs the base fare at the station beside the start stop', async () => {
+    const { api, trip } = await startSwipeTrip(server);
+    server.clock.advanceMinutes(10);
+    const body = { position: null, stopId: 'stoparea:mt' };
+    assert.equal((await endSwipeTrip(api, trip, body)).fareCents, 108);
+  });
+
+  test("does not deadlock with a transaction that holds the traveller's lock", async () => {
+    const { api, user, trip } = await startSwipeTrip(server);
+    await server.context.database.transaction(async (transaction) => {
+      await lockUser(transaction, user.id);
+      await postSwipeOut(api, trip).timeout(DEADLOCK_TIMEOUT_MS).expect(200);
+    });
   });
 
   test('charges once for simultaneous requests', async () => {

@@ -15,7 +15,8 @@ const DECLINE_REASONS = {
 };
 
 export function toDecline(code) {
-  return { status: 'declined', declineReason: DECLINE_REASONS[code] ?? 'payment_declined' };
+  const declineReason = DECLINE_REASONS[code] ?? 'payment_declined';
+  return { status: 'declined', declineReason, declineCode: code };
 }
 
 export function hasFailedAuthentication(card) {

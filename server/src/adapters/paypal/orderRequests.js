@@ -1,7 +1,15 @@
 import { CURRENCY } from '../../services/payments/providerCalls.js';
-import { EXPERIENCE_DEFAULTS, toAmount, toLocale, toRedirectUrls } from './resources.js';
+import {
+  EXPERIENCE_DEFAULTS,
+  toAmount,
+  toLocale,
+  toRedirectUrls,
+  WALLET_VAULT_OPTIONS,
+} from './resources.js';
 
 const BANK_COUNTRY_CODES = { bancontact: 'BE', ideal: 'NL', sofort: 'DE' };
+// PayPal refuses a shorter account holder's name, and many Chinese names have two characters.
+const MIN_HOLDER_NAME_LENGTH = 3;
 
 function buildVaultAttributes({ customerId }, vaultOptions) {
   return {
@@ -43,14 +51,15 @@ function buildWallet(payment) {
       payment_method_preference: 'IMMEDIATE_PAYMENT_REQUIRED',
     },
     ...(payment.saveMethod && {
-      attributes: buildVaultAttributes(payment, { usage_type: 'MERCHANT' }),
+      attributes: buildVaultAttributes(payment, WALLET_VAULT_OPTIONS),
     }),
   };
 }
 
-function buildBankPayment({ paymentMethod, payerName, links }) {
+function buildBankPayment({ paymentMethod, payerName, payerEmail, links }) {
+  const isNameAccepted = [...(payerName ?? '')].length >= MIN_HOLDER_NAME_LENGTH;
   return {
-    name: payerName,
+    name: isNameAccepted ? payerName : payerEmail,
     country_code: BANK_COUNTRY_CODES[paymentMethod],
     experience_context: { ...EXPERIENCE_DEFAULTS, ...toRedirectUrls(links) },
   };

@@ -1,6 +1,13 @@
 // Conversions that several of PayPal's resources share.
+import { matchLanguage } from '@perron/locales/languages';
 
 export const EXPERIENCE_DEFAULTS = { brand_name: 'Perron', shipping_preference: 'NO_SHIPPING' };
+
+// By default, two of our users who save the same PayPal account would get one shared token.
+export const WALLET_VAULT_OPTIONS = {
+  usage_type: 'MERCHANT',
+  permit_multiple_payment_tokens: true,
+};
 
 export function toAmount(amountCents, currency) {
   return { currency_code: currency, value: (amountCents / 100).toFixed(2) };
@@ -17,7 +24,7 @@ export function toRedirectUrls(links) {
 
 /** PayPal wants a language with a region: 'nl' becomes 'nl-NL', and 'zh-Hant' becomes 'zh-TW'. */
 export function toLocale(languageTag) {
-  const { language, region } = new Intl.Locale(languageTag).maximize();
+  const { language, region } = new Intl.Locale(matchLanguage(languageTag)).maximize();
   return `${language}-${region}`;
 }
 

@@ -6,6 +6,7 @@ import {
   toLocale,
   toRedirectUrls,
   toSavedMethod,
+  WALLET_VAULT_OPTIONS,
 } from './resources.js';
 
 const SETUP_TOKENS_PATH = '/v3/vault/setup-tokens';
@@ -20,7 +21,7 @@ function buildSetupSource({ paymentMethod, language, links }) {
   }
   return {
     paypal: {
-      usage_type: 'MERCHANT',
+      ...WALLET_VAULT_OPTIONS,
       experience_context: { ...EXPERIENCE_DEFAULTS, ...experience },
     },
   };

@@ -4,7 +4,8 @@ import { paymentMethods } from '../../models/paymentMethods.js';
 import { refunds } from '../../models/refunds.js';
 import { tickets } from '../../models/tickets.js';
 
-const JOURNEY_WITHOUT_ENDS = sql`${orders.journey} || '{"from": null, "to": null}'`;
+// The line and times of a leg identify its stops in the timetable, so the legs go too.
+const JOURNEY_WITHOUT_ENDS = sql`${orders.journey} || '{"from": null, "to": null, "legs": []}'`;
 
 function selectOrderIds(transaction, userId) {
   return transaction.select({ id: orders.id }).from(orders).where(eq(orders.userId, userId));

@@ -1,4 +1,5 @@
 import { and, desc, eq, gt, inArray, isNotNull, lt, lte } from 'drizzle-orm';
+import { fetchPage } from '../../database/pagination.js';
 import { orders } from '../../models/orders.js';
 import { tickets } from '../../models/tickets.js';
 import { extendIfDelayed } from '../tickets/ticketExtension.js';
@@ -21,17 +22,13 @@ export async function attachTickets({ database }, orderRows) {
 
 /** Returns a page of the user's orders, newest first. `cursor` is an earlier `nextCursor`. */
 export async function listOrders(context, userId, cursor) {
-  const rows = await context.database
+  const query = context.database
     .select()
     .from(orders)
     .where(and(eq(orders.userId, userId), cursor && lt(orders.number, cursor)))
-    .orderBy(desc(orders.number))
-    .limit(PAGE_SIZE + 1);
-  const page = rows.slice(0, PAGE_SIZE);
-  return {
-    orders: await attachTickets(context, page),
-    nextCursor: rows.length > PAGE_SIZE ? String(page.at(-1).number) : null,
-  };
+    .orderBy(desc(orders.number));
+  const { rows, nextCursor } = await fetchPage(query, PAGE_SIZE, (order) => String(order.number));
+  return { orders: await attachTickets(context, rows), nextCursor };
 }
 
 /** Returns the orders with tickets that have not expired, and the latest past ones. */

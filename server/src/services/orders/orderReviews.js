@@ -4,6 +4,13 @@ import { refunds } from '../../models/refunds.js';
 import { lockOrder, recordEvent, updateOrder } from './orderRows.js';
 
 const MAX_CASE_COUNT = 200;
+const IS_PAYMENT_CASE = isNotNull(orders.reviewReason);
+const IS_REFUND_CASE = and(isNotNull(refunds.attemptDueAt), gt(refunds.attemptCount, 0));
+
+export async function countReviewCases({ database }) {
+  const paymentCount = await database.$count(orders, IS_PAYMENT_CASE);
+  return paymentCount + (await database.$count(refunds, IS_REFUND_CASE));
+}
 
 /** Returns the payments with an unknown outcome and the refunds that did not complete at once. */
 export async function listReviewCases({ database }) {
@@ -11,14 +18,14 @@ export async function listReviewCases({ database }) {
     payments: await database
       .select()
       .from(orders)
-      .where(isNotNull(orders.reviewReason))
+      .where(IS_PAYMENT_CASE)
       .orderBy(orders.createdAt)
       .limit(MAX_CASE_COUNT),
     refunds: await database
       .select({ refund: refunds, order: orders })
       .from(refunds)
       .innerJoin(orders, eq(orders.id, refunds.orderId))
-      .where(and(isNotNull(refunds.attemptDueAt), gt(refunds.attemptCount, 0)))
+      .where(IS_REFUND_CASE)
       .orderBy(refunds.createdAt)
       .limit(MAX_CASE_COUNT),
   };

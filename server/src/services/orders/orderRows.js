@@ -2,7 +2,6 @@ import { and, eq } from 'drizzle-orm';
 import { ApiError } from '../../ApiError.js';
 import { orders } from '../../models/orders.js';
 import { paymentEvents } from '../../models/paymentEvents.js';
-import { users } from '../../models/users.js';
 
 export async function findOrder(database, condition) {
   const [order] = await database.select().from(orders).where(condition);
@@ -17,12 +16,6 @@ export async function getOrder(database, condition) {
 
 export function getUserOrder(database, userId, orderId) {
   return getOrder(database, and(eq(orders.id, orderId), eq(orders.userId, userId)));
-}
-
-/** Returns the user that an order or a method setup belongs to, or null once deleted. */
-export async function getPayer(database, { userId }) {
-  const [user] = await database.select().from(users).where(eq(users.id, userId));
-  return user ?? null;
 }
 
 /** Every change to an order, its tickets or its refunds takes this lock first. */

@@ -21,7 +21,9 @@ async function failIfPending(context, transaction, order, failureReason) {
   });
 }
 
-async function recordDecline(context, transaction, order, { declineReason }) {
+async function recordDecline(context, transaction, order, { declineReason, declineCode }) {
+  // The provider's own code tells a misconfigured merchant account from a declined card.
+  context.logger.info({ orderId: order.id, declineReason, declineCode }, 'Payment declined');
   await failIfPending(context, transaction, order, declineReason);
   return updateOrder(transaction, order.id, { paymentCheckDueAt: null, reviewReason: null });
 }

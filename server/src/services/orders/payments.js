@@ -1,10 +1,10 @@
 import { addHours } from 'date-fns/addHours';
+import { findUser } from '../accounts/users.js';
 import { findSavedMethod } from '../paymentMethods/savedMethods.js';
 import { getDeclineDelaySeconds } from '../payments/declineThrottle.js';
 import { getPageLinks, hasTimedOut } from '../payments/pageLinks.js';
 import { callProvider } from '../payments/providerCalls.js';
 import { cancelOrder } from './orderCancellation.js';
-import { getPayer } from './orderRows.js';
 import { applyPaymentOutcome } from './paymentOutcomes.js';
 
 // PayPal honours a request id for 6 hours. After that, repeating the call would charge again.
@@ -21,7 +21,7 @@ export function isOverdue(order, now) {
 
 async function startPayment(context, order) {
   const { database } = context;
-  const user = await getPayer(database, order);
+  const user = await findUser(database, order.userId);
   const savedMethod =
     order.savedMethodId && (await findSavedMethod(database, user.id, order.savedMethodId));
   // A method can be removed at the instant that an auto-closed swipe trip selects it.
@@ -37,7 +37,8 @@ async function startPayment(context, order) {
       savedMethodToken: savedMethod?.providerToken,
       saveMethod: order.saveMethod,
       isMerchantInitiated: order.kind === 'swipe',
-      payerName: user.displayName ?? order.travellers[0].name,
+      payerName: user.displayName,
+      payerEmail: user.email,
       customerId: user.paymentCustomerId,
       language: user.language,
       links: getPageLinks(context, 'orders', order.pageToken),

@@ -3,9 +3,10 @@ import { and, eq, lte } from 'drizzle-orm';
 import { PAYMENT_BRAND_NAMES } from '@perron/rules/paymentMethods';
 import { processDueRows } from '../../database/processDueRows.js';
 import { orders } from '../../models/orders.js';
+import { findUser } from '../accounts/users.js';
 import { sendMail } from '../mail/sendMail.js';
 import { getFormatters, getTranslator } from '../translation.js';
-import { getPayer, recordEvent, updateOrder } from './orderRows.js';
+import { recordEvent, updateOrder } from './orderRows.js';
 
 const RECEIPT_QUEUE = { table: orders, dueColumn: 'receiptDueAt', leaseSeconds: 5 * 60 };
 
@@ -39,7 +40,7 @@ function composeReceipt(order, language) {
 }
 
 async function sendReceipt(context, order) {
-  const { email, language } = await getPayer(context.database, order);
+  const { email, language } = await findUser(context.database, order.userId);
   await sendMail(context, { to: email, language, ...composeReceipt(order, language) });
   await context.database.transaction(async (transaction) => {
     await updateOrder(transaction, order.id, { receiptDueAt: null });

@@ -6,8 +6,8 @@ import { paymentMethods } from '../../models/paymentMethods.js';
 import { users } from '../../models/users.js';
 import { toOrderColumns } from '../paymentMethods/savedMethods.js';
 
-function listOpenOrPaidOrders(transaction, charges) {
-  const swipeTripIds = charges.map((charge) => charge.swipeTripId);
+function listOpenOrPaidOrders(transaction, trips) {
+  const swipeTripIds = trips.map((trip) => trip.id);
   return transaction
     .select()
     .from(orders)
@@ -19,9 +19,9 @@ function listOpenOrPaidOrders(transaction, charges) {
     );
 }
 
-/** Maps each user id of `charges` to `{ user, savedMethod }`, with the newest method or null. */
-async function getPayers(transaction, charges) {
-  const userIds = charges.map((charge) => charge.userId);
+/** Maps each user id of `trips` to `{ user, savedMethod }`, with the newest method or null. */
+async function getPayers(transaction, trips) {
+  const userIds = trips.map((trip) => trip.userId);
   const payers = await transaction
     .selectDistinctOn([users.id], { user: users, savedMethod: paymentMethods })
     .from(users)
@@ -44,16 +44,16 @@ function getPaymentColumns(savedMethod, now) {
   };
 }
 
-function toOrderRow(charge, { user, savedMethod }, now) {
-  const { swipeTripId, fareCents, fareClass, startedAt, endedAt } = charge;
+function toOrderRow(trip, { user, savedMethod }, now) {
+  const { fareCents, fareClass, startedAt, endedAt } = trip;
   return {
     ...getPaymentColumns(savedMethod, now),
     userId: user.id,
-    swipeTripId,
+    swipeTripId: trip.id,
     kind: 'swipe',
     journey: {
-      from: charge.startStop,
-      to: charge.endStop,
+      from: trip.startStop,
+      to: trip.endStop,
       departAt: startedAt,
       arriveAt: endedAt,
       durationMin: differenceInMinutes(endedAt, startedAt),
@@ -65,38 +65,36 @@ function toOrderRow(charge, { user, savedMethod }, now) {
   };
 }
 
-async function insertOrders({ clock }, transaction, charges) {
-  if (charges.length === 0) return [];
+async function insertOrders({ clock }, transaction, trips) {
+  if (trips.length === 0) return [];
   const createdAt = clock.now();
-  const payers = await getPayers(transaction, charges);
+  const payers = await getPayers(transaction, trips);
   const newOrders = await transaction
     .insert(orders)
-    .values(charges.map((charge) => toOrderRow(charge, payers.get(charge.userId), createdAt)))
+    .values(trips.map((trip) => toOrderRow(trip, payers.get(trip.userId), createdAt)))
     .returning();
-  await transaction
-    .insert(paymentEvents)
-    .values(
-      newOrders.map(({ id, totalCents }) => ({
-        orderId: id,
-        type: 'created',
-        amountCents: totalCents,
-        createdAt,
-      })),
-    );
+  await transaction.insert(paymentEvents).values(
+    newOrders.map(({ id, totalCents }) => ({
+      orderId: id,
+      type: 'created',
+      amountCents: totalCents,
+      createdAt,
+    })),
+  );
   return newOrders;
 }
 
 /**
- * Records the intent to charge each swipe trip to its user's newest saved method, and returns one
- * order per charge. A trip that has a pending or paid order keeps that one. The caller holds the
+ * Records the intent to charge each ended trip to its user's newest saved method, and returns one
+ * order per trip. A trip that has a pending or paid order keeps that one. The caller holds the
  * row locks of the trips; after its commit, `syncPayment` or the reconciling job charges them.
  */
-export async function createSwipeOrders(context, transaction, charges) {
-  const existingOrders = await listOpenOrPaidOrders(transaction, charges);
+export async function createSwipeOrders(context, transaction, trips) {
+  const existingOrders = await listOpenOrPaidOrders(transaction, trips);
   const ordersByTripId = new Map(existingOrders.map((order) => [order.swipeTripId, order]));
-  const newCharges = charges.filter((charge) => !ordersByTripId.has(charge.swipeTripId));
-  for (const order of await insertOrders(context, transaction, newCharges)) {
+  const unbilledTrips = trips.filter((trip) => !ordersByTripId.has(trip.id));
+  for (const order of await insertOrders(context, transaction, unbilledTrips)) {
     ordersByTripId.set(order.swipeTripId, order);
   }
-  return charges.map((charge) => ordersByTripId.get(charge.swipeTripId));
+  return trips.map((trip) => ordersByTripId.get(trip.id));
 }

@@ -1,5 +1,5 @@
 import { addSeconds } from 'date-fns/addSeconds';
-import { and, eq } from 'drizzle-orm';
+import { and, eq, isNotNull } from 'drizzle-orm';
 import { SAVABLE_PAYMENT_METHODS } from '@perron/rules/paymentMethods';
 import { ApiError } from '../../ApiError.js';
 import { orders } from '../../models/orders.js';
@@ -14,12 +14,22 @@ import { findOrder, recordEvent } from './orderRows.js';
 import { syncPayment } from './payments.js';
 
 const FIRST_CHECK_DELAY_SECONDS = 15;
+// An unpaid order costs about 50 calls to the provider, whose rate limit all travellers share.
+const MAX_UNSETTLED_ORDERS = 40;
 
 function findOrderByKey(database, { userId, idempotencyKey }) {
   return findOrder(
     database,
     and(eq(orders.userId, userId), eq(orders.idempotencyKey, idempotencyKey)),
   );
+}
+
+async function assertBelowUnsettledLimit(transaction, userId) {
+  const orderCount = await transaction.$count(
+    orders,
+    and(eq(orders.userId, userId), isNotNull(orders.paymentCheckDueAt)),
+  );
+  if (orderCount >= MAX_UNSETTLED_ORDERS) throw new ApiError('rate_limited');
 }
 
 async function getPaymentColumns(
@@ -50,6 +60,7 @@ async function insertOrder(context, user, request, identity) {
     await lockUser(transaction, user.id);
     const concurrentOrder = await findOrderByKey(transaction, identity);
     if (concurrentOrder) return concurrentOrder;
+    await assertBelowUnsettledLimit(transaction, user.id);
 
     const now = context.clock.now();
     const [order] = await transaction

@@ -1,6 +1,8 @@
 import { randomUUID } from 'node:crypto';
 import { addSeconds } from 'date-fns/addSeconds';
-import { and, eq } from 'drizzle-orm';
+import { secondsInHour } from 'date-fns/constants';
+import { subDays } from 'date-fns/subDays';
+import { and, eq, isNull, lte } from 'drizzle-orm';
 import { ApiError } from '../../ApiError.js';
 import { processDueRows } from '../../database/processDueRows.js';
 import { methodSetups } from '../../models/methodSetups.js';
@@ -14,7 +16,7 @@ import { storeSavedMethod } from './savedMethods.js';
 
 // The lease is also the interval between checks.
 const SETUP_QUEUE = { table: methodSetups, dueColumn: 'checkDueAt', leaseSeconds: 15 };
-const SETUP_LIMIT = { name: 'method-setups', maxCount: 20, windowSeconds: 60 * 60 };
+const SETUP_LIMIT = { name: 'method-setups', maxCount: 20, windowSeconds: secondsInHour };
 
 export async function getMethodSetup(database, condition) {
   const [setup] = await database.select().from(methodSetups).where(condition);
@@ -94,4 +96,11 @@ export async function syncMethodSetup(context, setup) {
 
 export function reconcileMethodSetups(context) {
   return processDueRows(context, SETUP_QUEUE, syncMethodSetup);
+}
+
+export async function deleteClosedMethodSetups({ database, clock }) {
+  const cutoff = subDays(clock.now(), 1);
+  await database
+    .delete(methodSetups)
+    .where(and(isNull(methodSetups.checkDueAt), lte(methodSetups.createdAt, cutoff)));
 }

@@ -2,8 +2,9 @@
 import { eq } from 'drizzle-orm';
 import { methodSetups } from '../../models/methodSetups.js';
 import { orders } from '../../models/orders.js';
+import { findUser } from '../accounts/users.js';
 import { cancelOrder } from '../orders/orderCancellation.js';
-import { getOrder, getPayer } from '../orders/orderRows.js';
+import { getOrder } from '../orders/orderRows.js';
 import { syncPayment } from '../orders/payments.js';
 import {
   closeMethodSetup,
@@ -36,7 +37,7 @@ export const PAGE_COLLECTIONS = Object.keys(COLLECTIONS);
 export async function getPaymentPage(context, { collection, pageToken }) {
   const { idParameter, getAttempt, getProviderId } = COLLECTIONS[collection];
   const attempt = await getAttempt(context.database, pageToken);
-  const user = await getPayer(context.database, attempt);
+  const user = await findUser(context.database, attempt.userId);
   return {
     attempt,
     language: user?.language ?? 'en',

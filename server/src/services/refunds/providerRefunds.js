@@ -52,18 +52,15 @@ export async function recordProviderRefund(context, transaction, order, provider
     .select()
     .from(refunds)
     .where(eq(refunds.orderId, order.id));
-  if (
-    orderRefunds.some(
-      (refund) => refund.status === 'completed' && refund.providerRefundId === providerRefund.id,
-    )
-  ) {
-    return order;
-  }
-
-  const ownRefund = orderRefunds.find(
-    (refund) => refund.status === 'pending' && refund.id === providerRefund.refundId,
+  const knownRefund = orderRefunds.find(
+    (refund) =>
+      refund.providerRefundId === providerRefund.id ||
+      (refund.status === 'pending' && refund.id === providerRefund.refundId),
   );
-  if (!ownRefund) return recordExternalRefund(context, transaction, order, providerRefund);
-  await completeRefund(context, transaction, ownRefund, providerRefund.id);
+  if (!knownRefund) return recordExternalRefund(context, transaction, order, providerRefund);
+
+  if (knownRefund.status === 'pending') {
+    await completeRefund(context, transaction, knownRefund, providerRefund.id);
+  }
   return order;
 }

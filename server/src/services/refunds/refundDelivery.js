@@ -11,7 +11,7 @@ import { callProvider } from '../payments/providerCalls.js';
 const REFUND_QUEUE = { table: refunds, dueColumn: 'attemptDueAt', leaseSeconds: 60 };
 const MAX_RETRY_DELAY_MINUTES = 6 * 60;
 
-async function getRefund(database, refundId) {
+export async function getRefund(database, refundId) {
   const [refund] = await database.select().from(refunds).where(eq(refunds.id, refundId));
   if (!refund) throw new ApiError('not_found');
   return refund;

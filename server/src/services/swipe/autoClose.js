@@ -1,16 +1,17 @@
-import { subHours } from 'date-fns';
+import { subHours } from 'date-fns/subHours';
 import { and, eq, inArray, lte, sql } from 'drizzle-orm';
 import { isTripOverdue, MAX_TRIP_HOURS } from '@perron/rules/swipe';
 import { orders } from '../../models/orders.js';
 import { swipeTrips } from '../../models/swipeTrips.js';
 import { createSwipeOrders } from '../orders/swipeOrders.js';
-import { collectFare, createCharge } from './charges.js';
+import { collectFare } from './charges.js';
 import { findRunningTrip, getOwnTripRecord, lockTrip } from './trips.js';
 
 const BATCH_SIZE = 250;
 
 /** Ends the locked, running `trips` at their maximum fare, in a fixed number of queries. */
 export async function closeAtMaximumFare(context, transaction, trips) {
+  const tripIds = trips.map((trip) => trip.id);
   const closedTrips = await transaction
     .update(swipeTrips)
     .set({
@@ -19,27 +20,15 @@ export async function closeAtMaximumFare(context, transaction, trips) {
       fareCents: swipeTrips.maximumFareCents,
       mailDueAt: context.clock.now(),
     })
-    .where(
-      inArray(
-        swipeTrips.id,
-        trips.map((trip) => trip.id),
-      ),
-    )
+    .where(inArray(swipeTrips.id, tripIds))
     .returning();
-  const newOrders = await createSwipeOrders(context, transaction, closedTrips.map(createCharge));
+  const newOrders = await createSwipeOrders(context, transaction, closedTrips);
+  const orderIds = newOrders.map((order) => order.id);
   await transaction
     .update(swipeTrips)
     .set({ orderId: orders.id })
     .from(orders)
-    .where(
-      and(
-        eq(orders.swipeTripId, swipeTrips.id),
-        inArray(
-          orders.id,
-          newOrders.map((order) => order.id),
-        ),
-      ),
-    );
+    .where(and(eq(orders.swipeTripId, swipeTrips.id), inArray(orders.id, orderIds)));
 }
 
 function closeOverdueBatch(context) {

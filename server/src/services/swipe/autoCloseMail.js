@@ -1,7 +1,7 @@
 import { processDueRows } from '../../database/processDueRows.js';
 import { swipeTrips } from '../../models/swipeTrips.js';
+import { findUser } from '../accounts/users.js';
 import { sendMail } from '../mail/sendMail.js';
-import { getPayer } from '../orders/orderRows.js';
 import { getFormatters, getTranslator } from '../translation.js';
 import { updateTrip } from './trips.js';
 
@@ -29,7 +29,7 @@ function createMail(trip, { email, language }) {
 }
 
 async function sendAutoCloseMail(context, trip) {
-  await sendMail(context, createMail(trip, await getPayer(context.database, trip)));
+  await sendMail(context, createMail(trip, await findUser(context.database, trip.userId)));
   await updateTrip(context.database, trip.id, { mailDueAt: null });
 }
 

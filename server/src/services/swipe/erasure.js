@@ -1,21 +1,33 @@
-import { subDays } from 'date-fns';
-import { and, eq, inArray, isNotNull, isNull, lt, or } from 'drizzle-orm';
+import { subDays } from 'date-fns/subDays';
+import { and, eq, inArray, isNotNull, isNull, lt, not, or } from 'drizzle-orm';
 import { orders } from '../../models/orders.js';
 import { swipeTrips } from '../../models/swipeTrips.js';
 import { eraseSwipeOrderStops } from '../orders/accountErasure.js';
-import { findUnpaidRecord } from './trips.js';
 
 const STOP_RETENTION_DAYS = 365;
 const BATCH_SIZE = 500;
 const ERASED_COLUMNS = { startStop: null, endStop: null, claim: null, mailDueAt: null };
+const IS_SETTLED = and(
+  inArray(swipeTrips.status, ['completed', 'auto_closed']),
+  or(isNull(orders.id), inArray(orders.status, ['paid', 'refunded'])),
+);
 
-/** Whether the traveller has a running, disputed or unpaid trip, which blocks account deletion. */
+function selectTripIds(transaction) {
+  return transaction
+    .select({ id: swipeTrips.id })
+    .from(swipeTrips)
+    .leftJoin(orders, eq(orders.id, swipeTrips.orderId));
+}
+
+/**
+ * Whether the traveller has a running, disputed or unpaid trip, which blocks account deletion.
+ * It is one query, because a charge can move between pending and failed between two.
+ */
 export async function hasOpenSwipeTrips(transaction, userId) {
-  const openTripCount = await transaction.$count(
-    swipeTrips,
-    and(eq(swipeTrips.userId, userId), inArray(swipeTrips.status, ['in_progress', 'disputed'])),
-  );
-  return openTripCount > 0 || (await findUnpaidRecord(transaction, userId)) !== null;
+  const trips = await selectTripIds(transaction)
+    .where(and(eq(swipeTrips.userId, userId), not(IS_SETTLED)))
+    .limit(1);
+  return trips.length > 0;
 }
 
 /** Erases where the traveller has been. Times and fares stay for the bookkeeping. */
@@ -25,16 +37,12 @@ export async function eraseSwipeTrips(transaction, userId) {
 
 function eraseExpiredBatch({ database, clock }) {
   return database.transaction(async (transaction) => {
-    const trips = await transaction
-      .select({ id: swipeTrips.id })
-      .from(swipeTrips)
-      .leftJoin(orders, eq(orders.id, swipeTrips.orderId))
+    const trips = await selectTripIds(transaction)
       .where(
         and(
           lt(swipeTrips.startedAt, subDays(clock.now(), STOP_RETENTION_DAYS)),
           isNotNull(swipeTrips.startStop),
-          inArray(swipeTrips.status, ['completed', 'auto_closed']),
-          or(isNull(orders.id), inArray(orders.status, ['paid', 'refunded'])),
+          IS_SETTLED,
         ),
       )
       .limit(BATCH_SIZE)

@@ -8,6 +8,21 @@ import { ApiError } from '../../ApiError.js';
 import { getSwipeArea } from './area.js';
 import { getOwnTripRecord } from './trips.js';
 
+const STOP_CHOICE_COUNT = 4;
+
+/**
+ * Returns `{ stop, distanceMeters }` for the stops nearest to `position`. While the start stop is in
+ * range it is the only choice, because GPS drift between two stops is not a ride.
+ */
+export function listEndStopChoices(network, trip, position) {
+  const choices = findNearestSwipeStops(network, position, STOP_CHOICE_COUNT);
+  const startChoice = choices.find(
+    ({ stop, distanceMeters }) =>
+      stop.stopId === trip.startStop.stopId && distanceMeters <= SWIPE_RADIUS_METERS,
+  );
+  return startChoice ? [startChoice] : choices;
+}
+
 /**
  * Returns `{ stops, distanceMeters, mode, fareCents }` for ending `trip` at `endStop`, when the
  * server learns of it at `receivedAt`.
@@ -18,7 +33,8 @@ export function priceTrip({ network, fareTable, operator }, trip, endStop, recei
   const isAtStartStop = getDistanceMeters(trip.startStop, endStop) <= SWIPE_RADIUS_METERS;
   if (isAtStartStop && isCancellationFree(trip, receivedAt)) return { ...path, fareCents: 0 };
 
-  const { mode, distanceMeters } = path;
+  const { mode } = path;
+  const distanceMeters = isAtStartStop ? 0 : path.distanceMeters;
   const adultCents = priceDistance(fareTable, { operatorId: operator.id, mode, distanceMeters });
   const classCents = getClassFareCents(adultCents, trip.fareClass, fareTable.classMultipliers);
   return { ...path, fareCents: Math.min(classCents, trip.maximumFareCents) };
@@ -29,6 +45,6 @@ export async function quoteFare(context, userId, tripId, position) {
   const { trip } = await getOwnTripRecord(context, userId, tripId);
   if (trip.status !== 'in_progress') throw new ApiError('not_found');
   const area = await getSwipeArea(context);
-  const [{ stop }] = findNearestSwipeStops(area.network, position, 1);
+  const [{ stop }] = listEndStopChoices(area.network, trip, position);
   return { nearestStop: stop, ...priceTrip(area, trip, stop, context.clock.now()) };
 }

@@ -42,7 +42,7 @@ export async function swipeIn(context, userId, position) {
     // The lock also serializes this with the removal of the last payment method.
     const user = await lockUser(transaction, userId);
     if (await findUnpaidRecord(transaction, userId)) throw new ApiError('swipe_debt_unpaid');
-    await assertHasSavedMethod(context, transaction, userId);
+    await assertHasSavedMethod(transaction, userId);
     const startedAt = context.clock.now();
     return insertTrip(transaction, { user, area, startStop: nearest.stop, startedAt });
   });

@@ -1,6 +1,7 @@
-import { clamp, subDays } from 'date-fns';
+import { clamp } from 'date-fns/clamp';
+import { subDays } from 'date-fns/subDays';
 import { and, eq, gte } from 'drizzle-orm';
-import { findNearestSwipeStops, findSwipeStop } from '@perron/planner/swipe/swipeStops';
+import { findSwipeStop } from '@perron/planner/swipe/swipeStops';
 import { isSwipeOutLate, isTripOverdue, SWIPE_RADIUS_METERS } from '@perron/rules/swipe';
 import { ApiError } from '../../ApiError.js';
 import { swipeTrips } from '../../models/swipeTrips.js';
@@ -8,20 +9,19 @@ import { getSwipeArea } from './area.js';
 import { closeAtMaximumFare } from './autoClose.js';
 import { billTrip, collectFare } from './charges.js';
 import { createDisputeChanges } from './disputes.js';
-import { priceTrip } from './fares.js';
+import { listEndStopChoices, priceTrip } from './fares.js';
 import { findTripOrder, lockOwnTrip, updateTrip } from './trips.js';
 
-const STOP_CHOICE_COUNT = 4;
 const UNVERIFIED_LIMIT = { count: 2, windowDays: 30 };
 
 /** Returns the stop in range of `position`, or else the traveller's pick among the nearest. */
-function resolveEndStop({ network }, { position, stopId }) {
+function resolveEndStop({ network }, trip, { position, stopId }) {
   if (!position) {
     const namedStop = findSwipeStop(network, stopId);
     if (!namedStop) throw new ApiError('swipe_stop_required', { choices: [] });
     return namedStop;
   }
-  const choices = findNearestSwipeStops(network, position, STOP_CHOICE_COUNT);
+  const choices = listEndStopChoices(network, trip, position);
   if (choices[0].distanceMeters <= SWIPE_RADIUS_METERS) return choices[0].stop;
   const choice = choices.find(({ stop }) => stop.stopId === stopId);
   if (!choice) throw new ApiError('swipe_stop_required', { choices });
@@ -42,7 +42,7 @@ async function hasReachedUnverifiedLimit(transaction, userId, now) {
 
 async function endRunningTrip(context, transaction, { area, trip, request }) {
   const { endedAt, receivedAt, position } = request;
-  const endStop = resolveEndStop(area, request);
+  const endStop = resolveEndStop(area, trip, request);
   const isUnverified = !position || isSwipeOutLate(endedAt, receivedAt);
 
   if (isUnverified && (await hasReachedUnverifiedLimit(transaction, trip.userId, receivedAt))) {
@@ -72,7 +72,7 @@ async function claimEndedTrip(transaction, { area, trip, request }) {
     trip.status === 'auto_closed' && trip.startStop && !isTripOverdue(trip, endedAt);
   if (!isClaimable) return { trip, order };
 
-  const stop = resolveEndStop(area, request);
+  const stop = resolveEndStop(area, trip, request);
   const changes = createDisputeChanges(area, trip, { stop, endedAt, receivedAt });
   return {
     trip: await updateTrip(transaction, trip.id, { ...changes, isUnverified: true }),

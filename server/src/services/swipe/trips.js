@@ -1,5 +1,6 @@
 import { and, desc, eq, inArray, sql } from 'drizzle-orm';
 import { ApiError } from '../../ApiError.js';
+import { fetchPage } from '../../database/pagination.js';
 import { orders } from '../../models/orders.js';
 import { swipeTrips } from '../../models/swipeTrips.js';
 import { users } from '../../models/users.js';
@@ -65,11 +66,12 @@ function matchOlderTrips({ trip }) {
 /** Returns one page of records, newest first. `cursor` is the last trip id of the previous page. */
 export async function listTripRecords(context, userId, cursor) {
   const condition = cursor && matchOlderTrips(await getOwnTripRecord(context, userId, cursor));
-  const rows = await selectRecords(context.database, userId, condition)
-    .orderBy(desc(swipeTrips.startedAt), desc(swipeTrips.id))
-    .limit(PAGE_SIZE + 1);
-  const records = rows.slice(0, PAGE_SIZE);
-  return { records, nextCursor: rows.length > PAGE_SIZE ? records.at(-1).trip.id : null };
+  const query = selectRecords(context.database, userId, condition).orderBy(
+    desc(swipeTrips.startedAt),
+    desc(swipeTrips.id),
+  );
+  const { rows, nextCursor } = await fetchPage(query, PAGE_SIZE, ({ trip }) => trip.id);
+  return { records: rows, nextCursor };
 }
 
 /** Locks the trip's row until `transaction` ends. Every change to a trip starts with this lock. */

@@ -13,6 +13,7 @@ import { signJourney, verifyJourneyId } from '@perron/server/services/planning/j
 import { postOrder } from '../../../support/purchases.js';
 import { createApiClient } from '../../../support/startTestServer.js';
 import {
+  approveOrder,
   createOrder,
   createPaidOrder,
   getProviderTotals,
@@ -50,6 +51,28 @@ describe('checkout', () => {
       assert.equal(getProviderTotals(order).capturedCents, journey.priceCents);
     });
   }
+
+  test('a bank payment names a payer whose own name is too short for PayPal by email', async () => {
+    const { api, user } = await signIn({ displayName: '李明' });
+    const order = await createOrder(api, { paymentMethod: 'ideal' });
+    assert.equal(paypal.checkout.payments.get(order.paymentIntentId).source.name, user.email);
+  });
+
+  test('PayPal opens in English for a traveller whose language is unknown', async () => {
+    const { api } = await signIn({ language: 'xx-12' });
+    const order = await createOrder(api, { paymentMethod: 'paypal' });
+    const { source } = paypal.checkout.payments.get(order.paymentIntentId);
+    assert.equal(source.experience_context.locale, 'en-US');
+  });
+
+  test('a traveller with 40 unpaid orders cannot open another', async () => {
+    const { api } = await signIn();
+    const openOrders = await Promise.all(Array.from({ length: 40 }, () => createOrder(api)));
+    await postOrder(api, journey).expect(429);
+
+    await approveOrder(api, openOrders[0]);
+    await postOrder(api, journey).expect(201);
+  });
 
   test('a group pays by class with no fee, and an under-4 gets no ticket', async () => {
     const { api, companionIds } = await signInWithCompanions([67, 3, 7, 13]);

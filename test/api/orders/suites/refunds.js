@@ -1,10 +1,10 @@
 import assert from 'node:assert/strict';
 import { describe, test } from 'node:test';
-import { sql } from 'drizzle-orm';
 import { listReviewCases } from '@perron/server/services/orders/orderReviews';
 import { lockOrder } from '@perron/server/services/orders/orderRows';
+import { deliverEvent } from '../../../support/paypal/events.js';
 import { createRefusal, SERVER_ERROR } from '../../../support/paypal/resources.js';
-import { waitUntil } from '../../../support/waitUntil.js';
+import { waitForBlockedQuery } from '../../../support/testDatabase.js';
 import {
   approveOrder,
   createOrder,
@@ -47,13 +47,6 @@ async function assertRefundedOnce(api, order, { expectedStatus, amountCents = or
     refundedCents: amountCents,
   });
   assert.equal(await findOpenRefund(order), undefined);
-}
-
-async function isQueryWaitingForLock() {
-  const { rowCount } = await database.execute(
-    sql`select from pg_stat_activity where datname = current_database() and wait_event_type = 'Lock'`,
-  );
-  return rowCount > 0;
 }
 
 describe('money that cannot pay for its order is refunded once', () => {
@@ -144,7 +137,7 @@ describe('refunds', () => {
     await database.transaction(async (transaction) => {
       await lockOrder(transaction, order.id);
       pendingBody = postRefund(secondApi, order).then((response) => response.body);
-      await waitUntil(isQueryWaitingForLock);
+      await waitForBlockedQuery(database);
       server.clock.set(order.validFrom);
     });
 
@@ -205,6 +198,21 @@ describe('refunds', () => {
       assert.equal((await listEventTypes(order)).filter((type) => type === eventType).length, 1);
     });
   }
+
+  test('a delayed refund that is reported without its invoice id is counted once', async () => {
+    const { api } = await signIn();
+    const order = await createPaidOrder(api);
+    paypal.interceptors.set('refundCapture', (proceed) => {
+      const { status, body } = proceed();
+      delete body.invoice_id;
+      return { status, body: { ...body, status: 'PENDING' } };
+    });
+    await postRefund(api, order).expect(200);
+
+    await deliverEvent(server.url, paypal.events.list(order.paymentIntentId)[0]);
+
+    assert.equal(await findOpenRefund(order), undefined);
+  });
 
   test('a refund in the dashboard ends the retries of a refused one', async () => {
     const { api } = await signIn();

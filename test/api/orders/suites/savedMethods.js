@@ -57,6 +57,15 @@ describe('saved methods', () => {
     );
   });
 
+  test('a closed setup is deleted after a day', async () => {
+    const { api } = await signIn();
+    const { body } = await api.post('/api/payment-methods/setups').send({ paymentMethod: 'card' });
+
+    await runJobsAfter(24 * 60);
+
+    await api.get(`/api/payment-methods/setups/${body.setup.id}`).expect(404);
+  });
+
   test("a removed method also leaves the provider's vault", async () => {
     const { api } = await signIn();
     const savedMethod = await saveMethod(api);
@@ -91,9 +100,9 @@ describe('saved methods', () => {
     await saveMethod(api, 'paypal');
     await saveMethod(api, 'card');
     const now = context.clock.now();
-    const charge = {
+    const trip = {
+      id: randomUUID(),
       userId: user.id,
-      swipeTripId: randomUUID(),
       fareCents: 250,
       fareClass: 'adult',
       startStop: journey.from,
@@ -103,7 +112,7 @@ describe('saved methods', () => {
     };
 
     const [pendingOrder] = await context.database.transaction((transaction) =>
-      createSwipeOrders(context, transaction, [charge]),
+      createSwipeOrders(context, transaction, [trip]),
     );
     const order = await syncPayment(context, pendingOrder);
 
