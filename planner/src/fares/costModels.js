@@ -86,7 +86,7 @@ function createCo2Model(feed, fareTable) {
   );
 }
 
-/** Returns `{ price, mirroredPrice, co2 }`, cached for the latest `fareTable`, which may be null. */
+/** Returns `{ price, mirroredPrice, co2 }`, cached for the latest `fareTable` (or null). */
 export function getCostModels(feed, fareTable) {
   const cached = modelsByFeed.get(feed);
   if (cached && cached.fareTable === fareTable) return cached.models;

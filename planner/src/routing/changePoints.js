@@ -1,4 +1,4 @@
-// Two vehicles often meet at several stops. The scans take the first that works; this picks the best.
+// Two vehicles often meet at several stops. A scan takes any that works; this picks the best.
 import { listEdgeRules, resolveEdgeChange } from './boardings.js';
 import { getAlightTime, getBoardTime, getCallPosition } from './network/runTimes.js';
 

@@ -35,8 +35,8 @@ function createCursors({ sign, origin }, { selected, nextDeparture }) {
 }
 
 /**
- * Plans `query`: `{ from, to, time, timeMode, wheelchair, minChangeMinutes, modes }`, with `time` in
- * epoch seconds. Returns `{ itineraries, earlier, later, emptyReason }`.
+ * Plans `query`: `{ from, to, time, timeMode, wheelchair, minChangeMinutes, modes }`, with `time`
+ * in epoch seconds. Returns `{ itineraries, earlier, later, emptyReason }`.
  */
 export function searchItineraries({ timetable, fareTable, liveOverlay, walkRouter }, query) {
   const engine = {

@@ -52,8 +52,8 @@ function listConnections(candidates, nextPaths) {
 }
 
 /**
- * Selects the earliest, fastest, cheapest and greenest of `candidates` and `walk`, and fills up with
- * the first connections. `nextDeparture` is where the next page starts so that it skips none.
+ * Selects the earliest, fastest, cheapest and greenest of `candidates` and `walk`, and fills up
+ * with the first connections. The next page starts at `nextDeparture`, so that it skips none.
  */
 export function selectCandidates({ candidates, walk, nextPaths, maxDuration }) {
   const offered = walk ? [walk, ...candidates] : candidates;

@@ -42,7 +42,7 @@ function followFootpaths({ network, alightStops, boardStops }, firstMember) {
 
 /**
  * Returns the fewest rides that precede boarding each line and at each stop, ignoring the clock.
- * What the traveller cannot reach gets MAX_RIDE_COUNT. This breadth-first search visits a call once.
+ * What the traveller cannot reach gets MAX_RIDE_COUNT. It is a breadth-first search.
  */
 export function computeReach({ network, usableLines, sourceWalks }) {
   const search = {

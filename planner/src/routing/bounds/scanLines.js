@@ -7,7 +7,7 @@ function lowerBoardingBound(pass, slot, cost) {
   pass.improvedSlots.add(slot);
 }
 
-/** Scans from `startCall` back to the first call, and returns the bound for being on board there. */
+/** Scans from `startCall` back to the first call, and returns the bound on board there. */
 function scanAtRate(pass, line, startCall, rate, seatedCost) {
   const { callDistances, afterAlighting, minAccess, ridesBeforeStops, maxRidesBefore } = pass;
   const { callStops, boardAccess, alightAccess, callStarts, lineStarts, stopCount } = pass.network;

@@ -54,7 +54,7 @@ function markCallsWithRules(feed, network) {
   }
 }
 
-/** Completes `columns` with their indexes. One literal gives every network the same hidden class. */
+/** Completes `columns` with their indexes. One literal gives all networks one hidden class. */
 export function indexNetwork(timetable, columns) {
   const { feed, footpaths, transferRules } = timetable;
   const isForward = columns.sign > 0;

@@ -23,7 +23,7 @@ export function listAddedRuns(feed, network, liveOverlay) {
     .map((liveTrip) => createLiveRun(feed, network, liveOverlay, liveTrip));
 }
 
-/** Returns `{ pattern, run, liveTrip }` for each run of `network` with a live trip, in run order. */
+/** Returns `{ pattern, run, liveTrip }` for each run that has a live trip, in run order. */
 function matchLiveTrips(feed, { patternCount, runStarts, runTrips, runDays }, liveOverlay) {
   const getKey = (trip, day) => day * feed.trips.count + trip;
   const liveTripsByKey = new Map();

@@ -8,7 +8,7 @@
 
 const STOP_SPACING_METERS = 10_000;
 
-export function parseClockTime(text) {
+function parseClockTime(text) {
   const [hours, minutes] = text.split(':').map(Number);
   return hours * 3600 + minutes * 60;
 }

@@ -14,7 +14,7 @@ import {
 import { getAlightTime, getBoardTime } from '../network/runTimes.js';
 import { findEarliestArrivals, findPathsInRange } from './raptor.js';
 
-// For the time bounds, a call's "distance" is its least running time, and one unit costs one second.
+// For the time bounds, a call's "distance" is its least running time, and a unit costs one second.
 const TIME_RATES = [createRate({ costPerMeter: 1 })];
 
 function hasRunInPeriod(space, pattern, start, end) {
@@ -103,7 +103,8 @@ function searchWindow(space, firstPath, timeBounds) {
     .filter((path) => path.arrival === firstPath.arrival)
     .sort((first, second) => second.departure - first.departure);
   const end = firstJourney.departure + THIN_SERVICE_WINDOW_SECONDS;
-  const laterPaths = findPaths({ start: hourEnd + 1, end }, [firstJourney]);
+  const knownPaths = latePaths.length > 0 ? [firstJourney] : hourPaths;
+  const laterPaths = findPaths({ start: hourEnd + 1, end }, knownPaths);
   return { window: { start, end }, paths: [...hourPaths, ...laterPaths] };
 }
 
