@@ -5,6 +5,7 @@ import { useSwipeStore } from '../stores/swipeStore';
 import { clearUserData } from '../stores/userData';
 import { api, apiClient } from './client';
 import { companionsQuery } from './companions';
+import { RequestError } from './errors';
 import { getAppLanguage, profileQuery, refreshProfile } from './profile';
 import { queryClient } from './queryClient';
 import { sendPendingSwipeOut } from './swipe';
