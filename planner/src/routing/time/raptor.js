@@ -56,8 +56,7 @@ function runRounds(scan, firstBoardings, latestArrival) {
 }
 
 /** Returns the earliest arrival per ride count among departures in `window`, the earliest last. */
-export function findEarliestArrivals(space, window, options = {}) {
-  const { timeBounds = null, latestArrival = UNREACHED } = options;
+export function findEarliestArrivals(space, window, { timeBounds, latestArrival }) {
   const firstBoardings = listFirstBoardings(space, window, 1);
   return runRounds(createScan(space, timeBounds), firstBoardings, latestArrival);
 }

@@ -9,11 +9,13 @@ import {
   MAX_RIDE_COUNT,
   MIN_CONNECTION_COUNT,
   THIN_SERVICE_WINDOW_SECONDS,
+  UNREACHED,
   WINDOW_SECONDS,
 } from '../limits.js';
 import { getAlightTime, getBoardTime } from '../network/runTimes.js';
 import { findEarliestArrivals, findPathsInRange } from './raptor.js';
 
+const LIKELY_JOURNEY_SECONDS = 4 * 3600;
 // For the time bounds, a call's "distance" is its least running time, and a unit costs one second.
 const TIME_RATES = [createRate({ costPerMeter: 1 })];
 
@@ -63,20 +65,21 @@ function getLookahead({ startTime }) {
   return { start: startTime, end: startTime + FIRST_JOURNEY_LOOKAHEAD_SECONDS };
 }
 
-/** Returns a path with the earliest arrival, or undefined when none leaves within 24 hours. */
-export function findFirstPath(space, options) {
-  return findEarliestArrivals(space, getLookahead(space), options).at(-1);
+/**
+ * Returns a path with the earliest arrival, or undefined when none leaves within 24 hours. It first
+ * looks for one that arrives within `likelySeconds`, since that limit prunes most of the scan.
+ */
+export function findFirstPath(space, timeBounds = null, likelySeconds = LIKELY_JOURNEY_SECONDS) {
+  const findPath = (latestArrival) =>
+    findEarliestArrivals(space, getLookahead(space), { timeBounds, latestArrival }).at(-1);
+  return findPath(space.startTime + likelySeconds) ?? findPath(UNREACHED);
 }
 
-/** Tries an arrival limit that most journeys meet first, since a limit prunes most of the scan. */
 function findFirstPathWithBounds(space, timeBounds) {
   const getMinDuration = ([stop, walk]) => walk.seconds + timeBounds.boarding.bySlot[stop];
   const minDuration = Math.min(...[...space.sourceWalks].map(getMinDuration));
   if (minDuration === Infinity) return undefined;
-  const latestArrival = space.startTime + WINDOW_SECONDS + getMaxDuration(minDuration);
-  return (
-    findFirstPath(space, { timeBounds, latestArrival }) ?? findFirstPath(space, { timeBounds })
-  );
+  return findFirstPath(space, timeBounds, WINDOW_SECONDS + getMaxDuration(minDuration));
 }
 
 /** Returns the departure window and its paths, given `firstPath`, which arrives earliest. */
