@@ -3,6 +3,7 @@ export const CONFIRMATIONS = new Map([
   ['order_refunded', 'The order is refunded and its tickets are void.'],
   ['dispute_settled', 'The dispute is settled.'],
   ['refund_retried', 'The refund was sent again. It leaves this list once the provider pays it.'],
+  ['refund_manual', 'The refund is no longer retried. Pay it to the traveller by other means.'],
   ['payment_reviewed', 'The payment is marked as checked.'],
   ['chat_resolved', 'The chat is marked as answered.'],
   ['holiday_added', 'The date now has weekend hours.'],

@@ -9,6 +9,9 @@ import { createServer } from '@perron/server/server';
 import { issueAuthToken } from '@perron/server/services/accounts/authTokens';
 import { createTestDatabaseUrl } from './testDatabase.js';
 
+// A Tuesday morning, so that no test depends on the day or the hour at which it runs.
+export const DEFAULT_START_TIME = '2027-03-09T09:00:00+01:00';
+
 /** Returns a supertest agent for `url` that sends `token`, if given, as its bearer token. */
 export function createApiClient(url, token) {
   const agent = supertest.agent(url);
@@ -43,6 +46,7 @@ async function startInstance(parts) {
 export async function startTestServer(options = {}) {
   const databaseUrl = createTestDatabaseUrl();
   const server = await startDevServer({
+    startTime: DEFAULT_START_TIME,
     isClockFrozen: true,
     isSchedulerEnabled: false,
     ...options,

@@ -117,3 +117,8 @@
   width: 100%;
   border-radius: 12px;
 }
+
+td.email {
+  width: 30%;
+  overflow-wrap: anywhere;
+}

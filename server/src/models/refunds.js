@@ -12,7 +12,8 @@ export const refunds = pgTable(
       .references(() => orders.id),
     origin: text({ enum: ['traveller', 'agent', 'automatic', 'provider', 'chargeback'] }).notNull(),
     // Superseded: the whole payment went back through other refunds before this one completed.
-    status: text({ enum: ['pending', 'completed', 'superseded'] })
+    // Manual: the provider kept refusing it, and staff pay it by other means.
+    status: text({ enum: ['pending', 'completed', 'superseded', 'manual'] })
       .notNull()
       .default('pending'),
     amountCents: integer().notNull(),

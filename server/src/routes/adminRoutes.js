@@ -42,6 +42,7 @@ addForm('/admin/swipe-trips/:id', disputes.submitSettlement, disputes.showSwipeT
 
 adminRoutes.get('/admin/reviews', reviews.showReviews);
 adminRoutes.post('/admin/reviews/refunds/:id', reviews.submitRefundRetry);
+adminRoutes.post('/admin/reviews/refunds/:id/manual', reviews.submitManualRefund);
 adminRoutes.post('/admin/reviews/payments/:id', reviews.submitPaymentReview);
 
 adminRoutes.get('/admin/chats', chats.showInbox);

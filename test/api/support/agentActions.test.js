@@ -7,17 +7,15 @@ import { refunds } from '@perron/server/models/refunds';
 import { signInAsAgent } from '../../support/backOffice.js';
 import { postOrder } from '../../support/purchases.js';
 import { findJourney } from '../../support/findJourney.js';
-import { startTestServer } from '../../support/startTestServer.js';
+import { DEFAULT_START_TIME, startTestServer } from '../../support/startTestServer.js';
 import { createDisputedTrip, createRefundableOrder } from '../../support/supportCases.js';
-import { startSwipeTrip } from '../../support/swipeTrips.js';
+import { postSwipeIn, postSwipeOut, startSwipeTrip } from '../../support/swipeTrips.js';
 
-const START_TIME = '2027-03-09T09:00:00+01:00';
-
-const server = await startTestServer({ startTime: START_TIME });
+const server = await startTestServer();
 const { database } = server.context;
 const admins = [await signInAsAgent(server), await signInAsAgent(server)];
 const [admin] = admins;
-beforeEach(() => server.clock.set(START_TIME));
+beforeEach(() => server.clock.reset());
 after(() => server.close());
 
 function submitRefund(client, order, overrides) {
@@ -35,6 +33,15 @@ function submitSettlement(client, trip, fare) {
 async function listRefundAmounts(orderId) {
   const rows = await database.select().from(refunds).where(eq(refunds.orderId, orderId));
   return rows.map((refund) => refund.amountCents);
+}
+
+/** Refunds a new order, with `firstResult` as the provider's answer. Returns the refund's path. */
+async function createOpenRefund(t, firstResult) {
+  const { order } = await createRefundableOrder(server);
+  const { mock } = t.mock.method(server.context.paymentProvider, 'createRefund');
+  mock.mockImplementationOnce(async () => firstResult);
+  await submitRefund(admin, order);
+  return /\/admin\/reviews\/refunds\/[\w-]+/.exec(await admin.getPage('/admin/reviews'))[0];
 }
 
 async function checkPayload(payload) {
@@ -63,6 +70,23 @@ test('lookup opens a running swipe trip, which has no order', async () => {
     .get(`/admin?q=${trip.id}`)
     .redirects(1)
     .expect(200, /In progress/);
+});
+
+test("lookup by email links to the traveller's running swipe trip", async () => {
+  const { trip, user } = await startSwipeTrip(server);
+
+  assert.ok(
+    (await admin.getPage(`/admin?q=${user.email}`)).includes(`/admin/swipe-trips/${trip.id}`),
+  );
+});
+
+test("a dispute shows how many of the traveller's earlier trips were disputed", async () => {
+  const { api } = await createDisputedTrip(server);
+  const { trip } = (await postSwipeIn(api)).body;
+  server.clock.advanceMinutes(241);
+  await postSwipeOut(api, trip, { endedAt: trip.startedAt });
+
+  assert.match(await admin.getPage(`/admin/swipe-trips/${trip.id}`), /<dd>1 of 1<\/dd>/);
 });
 
 test('two agents who refund at once cause one refund and one audit entry', async () => {
@@ -114,17 +138,27 @@ test('a settlement below zero or above the charge is refused', async () => {
 });
 
 test('a refund that the provider refused is listed until a retry succeeds', async (t) => {
-  const { order } = await createRefundableOrder(server);
-  const refuseRefund = async () => ({ status: 'refused', error: 'INSUFFICIENT_FUNDS' });
-  t.mock.method(server.context.paymentProvider, 'createRefund', refuseRefund, { times: 1 });
-  await submitRefund(admin, order);
+  const refundPath = await createOpenRefund(t, { status: 'refused', error: 'INSUFFICIENT_FUNDS' });
 
-  const [retryPath] = /\/admin\/reviews\/refunds\/[\w-]+/.exec(
-    await admin.getPage('/admin/reviews'),
-  );
-  await admin.submitForm(retryPath);
+  await admin.submitForm(refundPath);
 
   assert.match(await admin.getPage('/admin/reviews'), /Nothing needs a person/);
+});
+
+test('a refused refund that an agent will pay by hand is not sent again', async (t) => {
+  const refundPath = await createOpenRefund(t, { status: 'refused', error: 'REFUND_NOT_ALLOWED' });
+
+  await admin.submitForm(`${refundPath}/manual`);
+  await server.changeClock({ advanceMinutes: 5 });
+
+  assert.equal(server.context.paymentProvider.createRefund.mock.callCount(), 1);
+});
+
+test('a refund that the provider is still processing cannot be paid by hand', async (t) => {
+  const refundPath = await createOpenRefund(t, { status: 'pending', id: 'delayed' });
+  t.after(() => admin.submitForm(refundPath));
+
+  assert.equal((await admin.submitForm(`${refundPath}/manual`)).status, 409);
 });
 
 test('a payment with an unknown outcome is listed until an agent has checked it', async () => {
@@ -145,7 +179,7 @@ test("a ticket's verdict follows its validity", async () => {
   const { order } = await createRefundableOrder(server);
   const verdicts = [];
 
-  for (const instant of [START_TIME, order.validFrom, order.validUntil]) {
+  for (const instant of [DEFAULT_START_TIME, order.validFrom, order.validUntil]) {
     server.clock.set(instant);
     verdicts.push(await checkPayload(order.tickets[0].qrPayload));
   }

@@ -51,6 +51,11 @@ export function createBackOfficeRequests(fixtures) {
       submitForm(await addressDispute(), { fare: '2.50', reason: 'Forgot to swipe out' }),
     'GET /admin/reviews': () => openPage(),
     'POST /admin/reviews/refunds/:id': async () => submitForm(await addressRefund()),
+    // The stand-in provider refuses no refund.
+    'POST /admin/reviews/refunds/:id/manual': async () => ({
+      ...submitForm(await addressRefund()),
+      expectedStatus: 409,
+    }),
     'POST /admin/reviews/payments/:id': () => submitForm({ id: buyer.order.id }),
     'GET /admin/chats': () => openPage(),
     'GET /admin/chats/:userId': async () => openPage(await addressChat()),

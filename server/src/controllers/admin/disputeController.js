@@ -11,12 +11,8 @@ export async function showDisputes(req, res) {
 }
 
 export async function showSwipeTrip(req, res) {
-  await sendPage(
-    req,
-    res,
-    'swipeTrip',
-    await openSwipeTrip(req.context, req.agent, parseId(req.params.id)),
-  );
+  const record = await openSwipeTrip(req.context, req.agent, parseId(req.params.id));
+  await sendPage(req, res, 'swipeTrip', record);
 }
 
 export async function submitSettlement(req, res) {

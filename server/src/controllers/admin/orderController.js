@@ -6,27 +6,19 @@ import { sendPage } from './pages.js';
 
 export async function showLookup(req, res) {
   const query = lookupSchema.parse(req.query).q;
-  const { matches, swipeTripId } = await searchRecords(req.context, query);
+  const { matches, swipeTripId, runningTrip } = await searchRecords(req.context, query);
   if (swipeTripId) res.redirect(`/admin/swipe-trips/${swipeTripId}`);
-  else await sendPage(req, res, 'lookup', { query, matches });
+  else await sendPage(req, res, 'lookup', { query, matches, runningTrip });
 }
 
 export async function showOrder(req, res) {
-  await sendPage(
-    req,
-    res,
-    'order',
-    await openOrder(req.context, req.agent, parseId(req.params.id)),
-  );
+  const record = await openOrder(req.context, req.agent, parseId(req.params.id));
+  await sendPage(req, res, 'order', record);
 }
 
 export async function showRefundForm(req, res) {
-  await sendPage(
-    req,
-    res,
-    'refund',
-    await openOrder(req.context, req.agent, parseId(req.params.id)),
-  );
+  const record = await openOrder(req.context, req.agent, parseId(req.params.id));
+  await sendPage(req, res, 'refund', record);
 }
 
 export async function submitRefund(req, res) {

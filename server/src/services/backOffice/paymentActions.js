@@ -1,6 +1,6 @@
 // Each action commits with its audit entry. The payment provider is called after the commit.
 import { resolvePaymentReview } from '../orders/orderReviews.js';
-import { getRefund, sendRefund } from '../refunds/refundDelivery.js';
+import { getRefund, markRefundManual, sendRefund } from '../refunds/refundDelivery.js';
 import { requestOrderRefund } from '../refunds/refundRequests.js';
 import { settleDispute } from '../swipe/disputes.js';
 import { recordAction } from './auditLog.js';
@@ -47,6 +47,17 @@ export async function retryRefund(context, agent, refundId) {
   const { orderId, amountCents } = await getRefund(database, refundId);
   await recordAction(context, database, agent, { action: 'refund_retried', orderId, amountCents });
   await sendRefund(context, refundId);
+}
+
+export async function stopRefundRetries(context, agent, refundId) {
+  await context.database.transaction(async (transaction) => {
+    const { orderId, amountCents } = await markRefundManual(context, transaction, refundId);
+    await recordAction(context, transaction, agent, {
+      action: 'refund_manual',
+      orderId,
+      amountCents,
+    });
+  });
 }
 
 export async function closePaymentReview(context, agent, orderId) {

@@ -3,13 +3,15 @@ import { z } from 'zod';
 import { getRefundError } from '@perron/rules/orders';
 import { getTicketStatus } from '@perron/rules/tickets';
 import { swipeTrips } from '../../models/swipeTrips.js';
+import { users } from '../../models/users.js';
 import {
   findOrders,
   getOrderRecord,
   listLatestOrders,
   normalizeSearchText,
 } from '../orders/orderLookup.js';
-import { getSwipeTripRecord } from '../swipe/trips.js';
+import { getDisputeHistory } from '../swipe/disputes.js';
+import { findRunningTrip, getSwipeTripRecord } from '../swipe/trips.js';
 import { checkQrPayload } from '../tickets/inspection.js';
 import { listSubjectEntries, recordAction, recordView } from './auditLog.js';
 
@@ -19,13 +21,25 @@ async function findSwipeTripId({ database }, text) {
   return exists ? id : null;
 }
 
-/** Returns the matching orders or, for a running or free swipe trip, which has no order, its id. */
+async function findRunningTripByEmail({ database }, text) {
+  const [user] = await database
+    .select()
+    .from(users)
+    .where(eq(users.email, normalizeSearchText(text)));
+  return user ? findRunningTrip(database, user.id) : null;
+}
+
+/**
+ * Returns the orders that match `text`. A running or free swipe trip has no order: its id gives
+ * `swipeTripId`, and its traveller's address gives `runningTrip`.
+ */
 export async function searchRecords(context, text) {
-  if (text === '') return { matches: await listLatestOrders(context), swipeTripId: null };
+  if (text === '') return { matches: await listLatestOrders(context) };
   const matches = await findOrders(context, text);
   return {
     matches,
     swipeTripId: matches.length === 0 ? await findSwipeTripId(context, text) : null,
+    runningTrip: await findRunningTripByEmail(context, text),
   };
 }
 
@@ -47,7 +61,11 @@ export async function openSwipeTrip(context, agent, swipeTripId) {
   const record = await getSwipeTripRecord(context, swipeTripId);
   const subject = { orderId: record.trip.orderId, swipeTripId };
   await recordView(context, agent, subject);
-  return { ...record, auditLog: await listSubjectEntries(context, subject) };
+  return {
+    ...record,
+    disputeHistory: await getDisputeHistory(context, record.trip),
+    auditLog: await listSubjectEntries(context, subject),
+  };
 }
 
 export async function checkTicket(context, agent, payload) {

@@ -10,6 +10,7 @@ import { callProvider } from '../payments/providerCalls.js';
 
 const REFUND_QUEUE = { table: refunds, dueColumn: 'attemptDueAt', leaseSeconds: 60 };
 const MAX_RETRY_DELAY_MINUTES = 6 * 60;
+const NO_ANSWER_ERROR = 'No answer from the provider';
 
 export async function getRefund(database, refundId) {
   const [refund] = await database.select().from(refunds).where(eq(refunds.id, refundId));
@@ -38,7 +39,7 @@ export async function completeRefund(context, transaction, refund, providerRefun
 }
 
 function getRetryColumns(result) {
-  if (!result) return { lastError: 'No answer from the provider' };
+  if (!result) return { lastError: NO_ANSWER_ERROR };
   if (result.status === 'pending')
     return { providerRefundId: result.id, lastError: 'Delayed by the provider' };
   // Under the same request id, the provider would only repeat its refusal.
@@ -95,6 +96,23 @@ async function attemptRefund(context, attemptedRefund) {
 export async function sendRefund(context, refundId) {
   const refund = await getRefund(context.database, refundId);
   if (refund.status === 'pending') await attemptRefund(context, refund);
+}
+
+/** Whether the provider's last answer was a refusal, so that no money is on its way. */
+export function isRefused({ status, providerRefundId, lastError }) {
+  return status === 'pending' && !providerRefundId && ![null, NO_ANSWER_ERROR].includes(lastError);
+}
+
+/** Ends the retries of a refused refund that staff will pay by other means, and returns it. */
+export async function markRefundManual(context, transaction, refundId) {
+  const { orderId, amountCents } = await getRefund(transaction, refundId);
+  await lockOrder(transaction, orderId);
+  const refund = await getRefund(transaction, refundId);
+  if (!isRefused(refund)) throw new ApiError('already_refunded');
+
+  await updateRefund(transaction, refundId, { status: 'manual', attemptDueAt: null });
+  await recordEvent(context, transaction, orderId, { type: 'refund_manual', amountCents });
+  return refund;
 }
 
 export function sendDueRefunds(context) {

@@ -1,4 +1,4 @@
-import { eq } from 'drizzle-orm';
+import { and, count, eq, lt } from 'drizzle-orm';
 import { findSwipeStop } from '@perron/planner/swipe/swipeStops';
 import { ApiError } from '../../ApiError.js';
 import { swipeTrips } from '../../models/swipeTrips.js';
@@ -43,6 +43,15 @@ export function listDisputedTrips({ database }) {
     .where(eq(swipeTrips.status, 'disputed'))
     .orderBy(swipeTrips.disputedAt)
     .limit(MAX_LISTED_DISPUTES);
+}
+
+/** Counts the traveller's trips before `trip`, and how many of those were disputed. */
+export async function getDisputeHistory({ database }, trip) {
+  const [history] = await database
+    .select({ tripCount: count(), disputeCount: count(swipeTrips.disputedAt) })
+    .from(swipeTrips)
+    .where(and(eq(swipeTrips.userId, trip.userId), lt(swipeTrips.startedAt, trip.startedAt)));
+  return history;
 }
 
 function getOverpaidCents(order, fareCents) {
