@@ -4,12 +4,13 @@ import { createLogger } from '@perron/server/config/logger';
 import { parseSettings } from '@perron/server/config/parseSettings';
 import { serverSettings } from '@perron/server/config/settings';
 import { closeDatabase } from '@perron/server/database/connection';
-import { JOBS, startScheduler } from '@perron/server/jobs/scheduler';
+import { startScheduler } from '@perron/server/jobs/scheduler';
 import { closeHttpServer, startHttpServer } from '@perron/server/lifecycle';
 import { createServer } from '@perron/server/server';
 import { DEFAULT_DATABASE_URL, openDevDatabase } from './database.js';
 import { createDevRoutes } from './routes/devRoutes.js';
 import { createPreviewProxy, createStaticPreviewRoutes } from './routes/previewRoutes.js';
+import { runJobs } from './runJobs.js';
 import { mergeAreaProperty, setUpAreas } from './setup/areas.js';
 import { createDevClock } from './stand-ins/clock.js';
 import { createMailbox } from './stand-ins/mailbox.js';
@@ -43,20 +44,12 @@ function createParts({ publicUrl, database, clock, logger, options }, areas, env
   };
 }
 
-function createTimeControls(context, areas) {
-  async function runJobs() {
-    for (const job of JOBS) await job.run(context);
-  }
-
-  async function changeClock({ now, advanceMinutes, reset }) {
-    if (reset) context.clock.reset();
-    if (now) context.clock.set(now);
-    if (advanceMinutes) context.clock.advanceMinutes(advanceMinutes);
-    for (const area of areas) await area.onClockChange?.(context);
-    await runJobs();
-  }
-
-  return { runJobs, changeClock };
+async function applyClockChange(context, areas, { now, advanceMinutes, reset }) {
+  if (reset) context.clock.reset();
+  if (now) context.clock.set(now);
+  if (advanceMinutes) context.clock.advanceMinutes(advanceMinutes);
+  for (const area of areas) await area.onClockChange?.(context);
+  await runJobs(context);
 }
 
 /**
@@ -100,7 +93,7 @@ export async function startDevServer(options = {}) {
   await server.start();
   for (const area of areas) await area.afterStart?.(context);
   const scheduler = isSchedulerEnabled ? startScheduler(context) : null;
-  const { runJobs, changeClock } = createTimeControls(context, areas);
+  const changeClock = (change) => applyClockChange(context, areas, change);
 
   const app = express().disable('x-powered-by');
   const previewProxy = options.previewUrl && createPreviewProxy(options.previewUrl, httpServer);
@@ -114,9 +107,8 @@ export async function startDevServer(options = {}) {
     if (previewProxy) previewProxy.close();
     await Promise.all([closeHttpServer(httpServer), scheduler?.close()]);
     await server.close();
-    for (const area of areas) await area.close?.();
     await closeDatabase(database);
   }
 
-  return { url, context, parts, clock, runJobs, changeClock, close };
+  return { url, context, parts, clock, runJobs: () => runJobs(context), changeClock, close };
 }

@@ -26,7 +26,7 @@ const SETUP_FUNCTIONS = [
  * - `parts`, `feedSources`: its stand-ins
  * - `router`, `logins`, `cards`: its dev routes, and its entries for GET /dev/logins
  * - `seed(context)`, `afterStart(context)`: run before and after the timetable is loaded
- * - `onClockChange(context)`, `close()`
+ * - `onClockChange(context)`
  */
 export async function setUpAreas(devParts) {
   const areas = [];

@@ -8,9 +8,9 @@ import { createRealtimeSource } from '@perron/server/adapters/realtimeSource';
 import { ApiError } from '@perron/server/ApiError';
 import { parseSettings } from '@perron/server/config/parseSettings';
 import { planningAdapterSettings } from '@perron/server/config/planningSettings';
-import { JOBS } from '@perron/server/jobs/scheduler';
 import { verifyJourneyId } from '@perron/server/services/planning/journeyIds';
 import { getJourney } from '@perron/server/services/planning/journeys';
+import { runJobs } from '../runJobs.js';
 import { getNextEventTime, SCRIPT_EDITS } from '../stand-ins/realtime/vehicleActions.js';
 import { createVehicleFeed } from '../stand-ins/realtime/vehicleFeed.js';
 
@@ -63,7 +63,7 @@ export function setUpRealtime({ clock, options }) {
     await applyCommand(req.context, vehicleFeed, vehicleCommandSchema.parse(req.body));
     lastCommandAt = clock.now();
     // The jobs read the feed again, and extend the tickets of journeys that are now late.
-    for (const job of JOBS) await job.run(req.context);
+    await runJobs(req.context);
     res.json({ now: clock.now() });
   });
 

@@ -13,7 +13,7 @@ import { startTestServer } from '../../support/startTestServer.js';
 
 const NOOR = { name: 'Noor', birthDate: '2019-05-01' };
 
-const server = await startTestServer({ startTime: '2027-03-09T06:00:00Z' });
+const server = await startTestServer();
 const { database } = server.context;
 after(() => server.close());
 

@@ -12,7 +12,6 @@ import { startPayPalFake } from '../../support/paypal/startPayPalFake.js';
 import { findJourneyForSale, postOrder } from '../../support/purchases.js';
 import { createApiClient, startTestServer } from '../../support/startTestServer.js';
 
-const START_TIME = '2027-03-09T09:00:00+01:00';
 const TRAVEL_TIME = '2027-03-09T11:00:00+01:00';
 
 export const paypal = await startPayPalFake();
@@ -24,10 +23,7 @@ export function createAdapter(clock = systemClock) {
   });
 }
 
-export const server = await startTestServer({
-  startTime: START_TIME,
-  parts: { paymentProvider: createAdapter() },
-});
+export const server = await startTestServer({ parts: { paymentProvider: createAdapter() } });
 export const secondServer = await server.startSecondInstance({ paymentProvider: createAdapter() });
 export const journey = await findJourneyForSale(server.api, TRAVEL_TIME);
 

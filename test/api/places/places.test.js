@@ -15,7 +15,7 @@ const HAARLEM_STATION = { label: 'Haarlem', lat: 52.3878, lon: 4.6383, stopId: '
 const TEYLERS_MUSEUM = { label: 'Teylers Museum', lat: 52.3804, lon: 4.6403, stopId: null };
 
 let server;
-before(async () => (server = await startTestServer({ startTime: '2027-03-09T09:00:00+01:00' })));
+before(async () => (server = await startTestServer()));
 after(() => server.close());
 
 async function getBody(path, query, expectedStatus = 200) {
