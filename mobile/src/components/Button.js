@@ -1,13 +1,11 @@
 import { ActivityIndicator, StyleSheet } from 'react-native';
 import { CONTROL_HEIGHT, RADIUS, TOUCH_TARGET } from '../theme/metrics';
-import { useIsLargeText } from '../theme/useFontScale';
 import { useTheme } from '../theme/useTheme';
+import Decoration from './Decoration';
 import Icon from './Icon';
 import Touchable from './Touchable';
 import Typography from './Typography';
 
-// Footers hold up to three buttons, and must leave room for the content.
-const MAX_LABEL_FONT_SCALE = 1.5;
 const VARIANTS = {
   primary: { background: 'primary', foreground: 'onFill' },
   secondary: { background: 'primaryTint', foreground: 'primaryText' },
@@ -28,7 +26,7 @@ export default function Button({
   ...touchableProps
 }) {
   const { colors } = useTheme();
-  const isLargeText = useIsLargeText();
+
   const { background, foreground, border } = VARIANTS[variant];
   const fill = {
     backgroundColor: colors[background],
@@ -43,15 +41,10 @@ export default function Button({
       {...touchableProps}
     >
       {loading && <ActivityIndicator aria-hidden color={colors[foreground]} />}
-      {icon && !loading && !isLargeText && (
-        <Icon name={icon} size={small ? 16 : 20} color={foreground} />
-      )}
-      <Typography
-        variant={small ? 'label' : 'header'}
-        color={foreground}
-        align="center"
-        maxFontSizeMultiplier={MAX_LABEL_FONT_SCALE}
-      >
+      <Decoration>
+        {icon && !loading && <Icon name={icon} size={small ? 16 : 20} color={foreground} />}
+      </Decoration>
+      <Typography variant={small ? 'label' : 'header'} color={foreground} align="center">
         {label}
       </Typography>
     </Touchable>

@@ -1,5 +1,5 @@
 import { DUTCH_TIME_ZONE } from '@perron/rules/dutchTime';
-import { getTimezoneOffset } from 'date-fns-tz';
+import { getTimezoneOffset } from 'date-fns-tz/getTimezoneOffset';
 import { useTranslation } from 'react-i18next';
 import { useNow } from '../hooks/useNow';
 import Notice from './Notice';

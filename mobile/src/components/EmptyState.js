@@ -1,5 +1,6 @@
 import { StyleSheet, View } from 'react-native';
 import Button from './Button';
+import Decoration from './Decoration';
 import IconCircle from './IconCircle';
 import Typography from './Typography';
 
@@ -7,7 +8,9 @@ import Typography from './Typography';
 export default function EmptyState({ icon, tone = 'success', title, message, action }) {
   return (
     <View style={styles.container}>
-      <IconCircle icon={icon} tone={tone} size={72} />
+      <Decoration>
+        <IconCircle icon={icon} tone={tone} size={72} />
+      </Decoration>
       <Typography role="heading" aria-level={2} variant="title" align="center" style={styles.title}>
         {title}
       </Typography>
@@ -20,7 +23,7 @@ export default function EmptyState({ icon, tone = 'success', title, message, act
 }
 
 const styles = StyleSheet.create({
-  container: { alignItems: 'center', gap: 6, paddingHorizontal: 16, paddingVertical: 36 },
+  container: { alignItems: 'center', gap: 6, paddingHorizontal: 4, paddingVertical: 36 },
   title: { marginTop: 10, alignSelf: 'stretch' },
   message: { alignSelf: 'stretch' },
   action: { marginTop: 12 },

@@ -31,6 +31,7 @@ export default function LanguagePicker() {
         hideLabel
         icon="search"
         label={t('language.search')}
+        placeholder={t('planner.search')}
         autoCorrect={false}
         value={searchText}
         onChangeText={setSearchText}

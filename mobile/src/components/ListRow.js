@@ -1,6 +1,7 @@
 import { StyleSheet, View } from 'react-native';
 import { CONTROL_HEIGHT } from '../theme/metrics';
 import { useIsLargeText } from '../theme/useFontScale';
+import Decoration from './Decoration';
 import Icon from './Icon';
 import IconCircle from './IconCircle';
 import Row from './Row';
@@ -30,8 +31,8 @@ export default function ListRow({
 
   return (
     <View style={[styles.row, style]}>
-      <Container style={styles.content} {...containerProps}>
-        {!isLargeText && (leading ?? (icon && <IconCircle icon={icon} tone={tone} />))}
+      <Container style={[styles.content, action && styles.beforeAction]} {...containerProps}>
+        <Decoration>{leading ?? (icon && <IconCircle icon={icon} tone={tone} />)}</Decoration>
         <View style={styles.texts}>
           <Typography weight="medium" color={tone === 'danger' ? 'dangerText' : 'text'}>
             {title}
@@ -63,4 +64,5 @@ const styles = StyleSheet.create({
   },
   texts: { flex: 1 },
   action: { marginEnd: 4 },
+  beforeAction: { paddingEnd: 0 },
 });

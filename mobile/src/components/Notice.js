@@ -2,9 +2,9 @@ import { StyleSheet, View } from 'react-native';
 import { useAnnouncement } from '../hooks/useAnnouncement';
 import { RADIUS } from '../theme/metrics';
 import { TONES } from '../theme/tones';
-import { useIsLargeText } from '../theme/useFontScale';
 import { useTheme } from '../theme/useTheme';
 import Button from './Button';
+import Decoration from './Decoration';
 import Icon from './Icon';
 import Typography from './Typography';
 
@@ -18,7 +18,6 @@ export default function Notice({
 }) {
   const { colors } = useTheme();
   const { background, foreground } = TONES[tone];
-  const isLargeText = useIsLargeText();
 
   useAnnouncement(tone === 'danger' && message);
 
@@ -27,7 +26,9 @@ export default function Notice({
       role={tone === 'danger' ? 'alert' : undefined}
       style={[styles.notice, { backgroundColor: colors[background] }]}
     >
-      {!isLargeText && <Icon name={icon} size={18} color={foreground} />}
+      <Decoration>
+        <Icon name={icon} size={18} color={foreground} />
+      </Decoration>
       <View style={styles.texts}>
         {Boolean(title) && (
           <Typography variant="label" color={tone === 'neutral' ? 'text' : foreground}>

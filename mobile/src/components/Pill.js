@@ -10,7 +10,7 @@ export default function Pill({
   icon,
   selected,
   role = 'radio',
-  maxFontSizeMultiplier,
+
   children,
   style,
   ...touchableProps
@@ -25,12 +25,7 @@ export default function Pill({
       {...touchableProps}
     >
       {icon && <Icon name={icon} size={16} color={selected ? 'onFill' : 'muted'} />}
-      <Typography
-        variant="label"
-        color={selected ? 'onFill' : 'text'}
-        align="center"
-        maxFontSizeMultiplier={maxFontSizeMultiplier}
-      >
+      <Typography variant="label" color={selected ? 'onFill' : 'text'} align="center">
         {label}
       </Typography>
       {children}

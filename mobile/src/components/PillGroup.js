@@ -2,7 +2,7 @@ import Pill from './Pill';
 import Row from './Row';
 
 /** A single choice among `options`, each `{ value, label, icon }`. */
-export default function PillGroup({ label, options, value, onChange, ...pillProps }) {
+export default function PillGroup({ label, options, value, onChange }) {
   return (
     <Row wrap gap={6} role="radiogroup" aria-label={label}>
       {options.map((option) => (
@@ -12,7 +12,6 @@ export default function PillGroup({ label, options, value, onChange, ...pillProp
           icon={option.icon}
           selected={option.value === value}
           onPress={() => onChange(option.value)}
-          {...pillProps}
         />
       ))}
     </Row>

@@ -4,12 +4,20 @@ import { KeyboardAvoidingView, ScrollView, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { createThemedStyles } from '../theme/createThemedStyles';
 import { GUTTER } from '../theme/metrics';
+import Bar from './Bar';
 
 /**
  * The frame of every screen: a header, padded scrolling content, and a footer that stays clear of
  * the keyboard and the home bar. With `scroll={false}` the children fill the space, unpadded.
  */
-export default function Screen({ header, footer, scroll = true, contentStyle, children }) {
+export default function Screen({
+  header,
+  footer,
+  scroll = true,
+  scrollViewRef,
+  contentStyle,
+  children,
+}) {
   const styles = useStyles();
   const insets = useSafeAreaInsets();
   const isAboveTabBar = useContext(BottomTabBarHeightContext) !== undefined;
@@ -19,6 +27,7 @@ export default function Screen({ header, footer, scroll = true, contentStyle, ch
       {header}
       {scroll ? (
         <ScrollView
+          ref={scrollViewRef}
           tabIndex={0}
           keyboardDismissMode="interactive"
           keyboardShouldPersistTaps="handled"
@@ -29,7 +38,7 @@ export default function Screen({ header, footer, scroll = true, contentStyle, ch
       ) : (
         <View style={[styles.fill, contentStyle]}>{children}</View>
       )}
-      {footer && <View style={[styles.footer, bottomPadding]}>{footer}</View>}
+      {footer && <Bar style={[styles.footer, bottomPadding]}>{footer}</Bar>}
     </KeyboardAvoidingView>
   );
 }

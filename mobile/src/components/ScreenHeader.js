@@ -3,7 +3,7 @@ import { View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { createThemedStyles } from '../theme/createThemedStyles';
 import { GUTTER, TOUCH_TARGET } from '../theme/metrics';
-import { MAX_BAR_FONT_SCALE } from '../theme/textVariants';
+import Bar from './Bar';
 import IconButton from './IconButton';
 import Row from './Row';
 import Typography from './Typography';
@@ -14,6 +14,7 @@ export default function ScreenHeader({
   subtitle,
   subtitleButton,
   compact = false,
+  closeIcon = 'close',
   onBack,
   onClose,
   action,
@@ -23,33 +24,22 @@ export default function ScreenHeader({
   const styles = useStyles();
   const insets = useSafeAreaInsets();
   return (
-    <View style={[styles.header, { paddingTop: insets.top }]}>
+    <Bar style={[styles.header, { paddingTop: insets.top }]}>
       <Row gap={2} style={styles.bar}>
         <View style={styles.slot}>
           {onBack && (
             <IconButton icon="arrow-back" label={t('common.back')} onPress={() => onBack()} />
           )}
           {onClose && (
-            <IconButton icon="close" label={t('common.close')} onPress={() => onClose()} />
+            <IconButton icon={closeIcon} label={t('common.close')} onPress={() => onClose()} />
           )}
         </View>
         <View style={styles.titles}>
-          <Typography
-            role="heading"
-            variant={compact ? 'label' : 'header'}
-            align="center"
-            maxFontSizeMultiplier={MAX_BAR_FONT_SCALE}
-          >
+          <Typography role="heading" variant={compact ? 'label' : 'header'} align="center">
             {title}
           </Typography>
           {Boolean(subtitle) && (
-            <Typography
-              variant="tag"
-              weight="regular"
-              color="muted"
-              align="center"
-              maxFontSizeMultiplier={MAX_BAR_FONT_SCALE}
-            >
+            <Typography variant="tag" weight="regular" color="muted" align="center">
               {subtitle}
             </Typography>
           )}
@@ -58,7 +48,7 @@ export default function ScreenHeader({
         <View style={styles.slot}>{action && <IconButton color="primaryText" {...action} />}</View>
       </Row>
       {children && <View style={styles.accessory}>{children}</View>}
-    </View>
+    </Bar>
   );
 }
 

@@ -2,8 +2,9 @@ import { useTranslation } from 'react-i18next';
 import { KeyboardAvoidingView, Modal, Pressable, ScrollView, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { createThemedStyles } from '../theme/createThemedStyles';
+import { MaxFontScaleContext } from '../theme/MaxFontScaleContext';
 import { GUTTER, RADIUS } from '../theme/metrics';
-import { MAX_BAR_FONT_SCALE } from '../theme/textVariants';
+import Bar from './Bar';
 import DirectionView from './DirectionView';
 import IconButton from './IconButton';
 import Row from './Row';
@@ -32,21 +33,29 @@ export default function Sheet({ title, onClose, footer, children }) {
             style={[styles.backdrop, { minHeight: insets.top + GUTTER }]}
           />
           <View style={[styles.sheet, { paddingBottom: Math.max(insets.bottom, GUTTER) }]}>
-            <Row spread style={styles.header}>
-              <Typography role="heading" variant="title" maxFontSizeMultiplier={MAX_BAR_FONT_SCALE}>
-                {title}
-              </Typography>
-              <IconButton icon="close" label={t('common.close')} color="muted" onPress={onClose} />
-            </Row>
+            <Bar style={styles.header}>
+              <Row spread>
+                <Typography role="heading" variant="title">
+                  {title}
+                </Typography>
+                <IconButton
+                  icon="close"
+                  label={t('common.close')}
+                  color="muted"
+                  onPress={onClose}
+                />
+              </Row>
+            </Bar>
             <ScrollView
               tabIndex={0}
               keyboardDismissMode="interactive"
               keyboardShouldPersistTaps="handled"
               contentContainerStyle={styles.content}
             >
-              {children}
+              {/* A sheet that a bar opens would otherwise inherit the limit of that bar. */}
+              <MaxFontScaleContext value={Infinity}>{children}</MaxFontScaleContext>
             </ScrollView>
-            {footer && <View style={styles.footer}>{footer}</View>}
+            {footer && <Bar style={styles.footer}>{footer}</Bar>}
           </View>
         </KeyboardAvoidingView>
       </DirectionView>

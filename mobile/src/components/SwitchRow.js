@@ -1,6 +1,7 @@
 import { View } from 'react-native';
 import { createThemedStyles } from '../theme/createThemedStyles';
 import { RADIUS, TOUCH_TARGET } from '../theme/metrics';
+import Decoration from './Decoration';
 import Icon from './Icon';
 import Row from './Row';
 import Touchable from './Touchable';
@@ -17,7 +18,9 @@ export default function SwitchRow({ label, hint, icon, value, onChange }) {
       onPress={() => onChange(!value)}
       style={styles.row}
     >
-      <Icon name={icon} color="muted" />
+      <Decoration>
+        <Icon name={icon} color="muted" />
+      </Decoration>
       <Row wrap spread style={styles.texts}>
         <Typography weight="medium">{label}</Typography>
         <Typography variant="detail" color="muted">

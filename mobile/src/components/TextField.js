@@ -7,8 +7,8 @@ import { useLanguage } from '../i18n/useLanguage';
 import { createThemedStyles } from '../theme/createThemedStyles';
 import { CONTROL_HEIGHT, RADIUS } from '../theme/metrics';
 import { TEXT_VARIANTS } from '../theme/textVariants';
-import { useIsLargeText } from '../theme/useFontScale';
 import { useTheme } from '../theme/useTheme';
+import Decoration from './Decoration';
 import Icon from './Icon';
 import Row from './Row';
 import Typography from './Typography';
@@ -20,6 +20,7 @@ export default function TextField({
   icon,
   hint,
   error,
+  invalid = Boolean(error),
   trailing,
   onBlur,
   inputStyle,
@@ -29,7 +30,7 @@ export default function TextField({
   const { colors } = useTheme();
   const { tag, isRightToLeft } = useLanguage();
   const { TextInput } = useDevice().textScaling;
-  const isLargeText = useIsLargeText();
+
   const [isFocused, setIsFocused] = useState(false);
   const font = {
     fontFamily: getFontFamily(tag, 'regular'),
@@ -46,11 +47,8 @@ export default function TextField({
   return (
     <View style={styles.field}>
       {!hideLabel && <Typography variant="label">{label}</Typography>}
-      <Row
-        gap={10}
-        style={[styles.box, isFocused && styles.focused, Boolean(error) && styles.invalid]}
-      >
-        {icon && !isLargeText && <Icon name={icon} color="muted" />}
+      <Row gap={10} style={[styles.box, isFocused && styles.focused, invalid && styles.invalid]}>
+        <Decoration>{icon && <Icon name={icon} color="muted" />}</Decoration>
         <TextInput
           aria-label={label}
           placeholder={hideLabel ? label : undefined}

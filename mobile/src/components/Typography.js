@@ -1,9 +1,20 @@
+import { useContext } from 'react';
 import { Platform, StyleSheet } from 'react-native';
 import { useDevice } from '../device/DeviceContext';
 import { getFontFamily, getMinLineHeight } from '../i18n/fonts';
 import { useLanguage } from '../i18n/useLanguage';
+import { MaxFontScaleContext } from '../theme/MaxFontScaleContext';
 import { TEXT_VARIANTS } from '../theme/textVariants';
 import { useTheme } from '../theme/useTheme';
+
+const FIRST_STRONG_ISOLATE = '\u2068';
+const RIGHT_TO_LEFT_MARK = '\u200F';
+
+/** A sentence that starts with an interpolated Dutch name would otherwise run left to right. */
+function markRightToLeft(text) {
+  const startsWithValue = typeof text === 'string' && text.startsWith(FIRST_STRONG_ISOLATE);
+  return startsWithValue ? RIGHT_TO_LEFT_MARK + text : text;
+}
 
 /** `color` is a theme token name; `tabular` gives times and prices fixed-width digits. */
 export default function Typography({
@@ -12,15 +23,17 @@ export default function Typography({
   weight = TEXT_VARIANTS[variant].weight,
   align = 'start',
   tabular = false,
-  maxFontSizeMultiplier = TEXT_VARIANTS[variant].maxFontScale,
+
   style,
+  children,
   ...textProps
 }) {
   const { colors } = useTheme();
-  const { tag } = useLanguage();
+  const { tag, isRightToLeft } = useLanguage();
   const { Text } = useDevice().textScaling;
-  const { fontSize, lineHeight } = TEXT_VARIANTS[variant];
-  const fontFamily = getFontFamily(tag, weight, textProps.children);
+  const containerMaxFontScale = useContext(MaxFontScaleContext);
+  const { fontSize, lineHeight, maxFontScale } = TEXT_VARIANTS[variant];
+  const fontFamily = getFontFamily(tag, weight, children);
   const font = {
     fontSize,
     lineHeight: Math.max(lineHeight, getMinLineHeight(fontFamily, fontSize)),
@@ -29,10 +42,12 @@ export default function Typography({
   };
   return (
     <Text
-      maxFontSizeMultiplier={maxFontSizeMultiplier}
+      maxFontSizeMultiplier={Math.min(maxFontScale, containerMaxFontScale)}
       style={[styles.text, styles[align], font, tabular && styles.tabular, style]}
       {...textProps}
-    />
+    >
+      {isRightToLeft ? markRightToLeft(children) : children}
+    </Text>
   );
 }
 

@@ -3,7 +3,6 @@ import { View } from 'react-native';
 import { useUnreadMessageCount } from '../api/support';
 import { createThemedStyles } from '../theme/createThemedStyles';
 import { RADIUS } from '../theme/metrics';
-import { MAX_BAR_FONT_SCALE } from '../theme/textVariants';
 import Typography from './Typography';
 
 /** The number of unread replies from support. Renders nothing when there are none. */
@@ -19,12 +18,7 @@ export default function UnreadBadge({ style }) {
       aria-label={t('help.unread', { number: unreadCount })}
       style={[styles.badge, style]}
     >
-      <Typography
-        variant="tag"
-        color="onFill"
-        align="center"
-        maxFontSizeMultiplier={MAX_BAR_FONT_SCALE}
-      >
+      <Typography variant="tag" color="onFill" align="center">
         {String(unreadCount)}
       </Typography>
     </View>

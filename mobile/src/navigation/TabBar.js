@@ -1,4 +1,5 @@
 import { View } from 'react-native';
+import Bar from '../components/Bar';
 import GuidanceStrip from '../components/guidance/GuidanceStrip';
 import { createThemedStyles } from '../theme/createThemedStyles';
 import { GUTTER } from '../theme/metrics';
@@ -15,7 +16,7 @@ export default function TabBar({ state, navigation, insets }) {
   }
 
   return (
-    <>
+    <Bar>
       <GuidanceStrip onPress={() => navigation.navigate('LiveTrip')} />
       <View role="tablist" style={[styles.bar, { paddingBottom: Math.max(insets.bottom, 8) }]}>
         {state.routes.map((route) => (
@@ -27,7 +28,7 @@ export default function TabBar({ state, navigation, insets }) {
           />
         ))}
       </View>
-    </>
+    </Bar>
   );
 }
 

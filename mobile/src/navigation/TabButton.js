@@ -5,7 +5,6 @@ import Typography from '../components/Typography';
 import UnreadBadge from '../components/UnreadBadge';
 import { createThemedStyles } from '../theme/createThemedStyles';
 import { RADIUS } from '../theme/metrics';
-import { MAX_BAR_FONT_SCALE } from '../theme/textVariants';
 
 const ICON_BY_TAB = {
   Plan: 'navigate',
@@ -32,7 +31,6 @@ export default function TabButton({ tabName, selected, onPress }) {
         weight={selected ? 'semibold' : 'medium'}
         color={color}
         align="center"
-        maxFontSizeMultiplier={MAX_BAR_FONT_SCALE}
       >
         {t(`tabs.${tabName}`)}
       </Typography>

@@ -3,6 +3,7 @@ import { StatusBar } from 'expo-status-bar';
 import { useMemo } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { SafeAreaInsetsContext, useSafeAreaInsets } from 'react-native-safe-area-context';
+import Bar from '../components/Bar';
 import { findMostUrgentAlert } from '../components/guidance/findMostUrgentAlert';
 import GuidanceStrip from '../components/guidance/GuidanceStrip';
 import { useGuidedTrip } from '../guidance/useGuidedTrip';
@@ -21,10 +22,12 @@ export default function TripAlertLayout({ navigation, children }) {
     <View style={styles.layout}>
       {hasAlert && isFocused && <StatusBar style="light" />}
       {hasAlert && (
-        <GuidanceStrip
-          topInset={insets.top}
-          onPress={() => navigation.navigate('LiveTrip', undefined, { pop: true })}
-        />
+        <Bar>
+          <GuidanceStrip
+            topInset={insets.top}
+            onPress={() => navigation.navigate('LiveTrip', undefined, { pop: true })}
+          />
+        </Bar>
       )}
       <SafeAreaInsetsContext value={hasAlert ? insetsBelowAlert : insets}>
         {children}

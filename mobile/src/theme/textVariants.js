@@ -1,6 +1,3 @@
-/** Bars that stay on screen grow less, so that they leave room for the content. */
-export const MAX_BAR_FONT_SCALE = 1.4;
-
 // As in the systems' own text styles, large variants grow less than body text.
 export const TEXT_VARIANTS = {
   countdown: { fontSize: 64, lineHeight: 68, weight: 'bold', maxFontScale: 1.2 },

@@ -7,11 +7,13 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { useAnnouncement } from '../../hooks/useAnnouncement';
 import { useNow } from '../../hooks/useNow';
+import { useFontScale } from '../../theme/useFontScale';
 import Row from '../Row';
 import TextField from '../TextField';
 import Typography from '../Typography';
 import FareClassSummary from './FareClassSummary';
 
+const DIGIT_WIDTH = 22;
 const PARTS = [
   { name: 'day', length: 2, nextName: 'month' },
   { name: 'month', length: 2, nextName: 'year' },
@@ -35,6 +37,7 @@ function joinDate({ year, month, day }) {
 export default function BirthDateField({ control, hint }) {
   const { t } = useTranslation();
   const now = useNow();
+  const fontScale = useFontScale();
   const {
     field: { value, onChange },
     fieldState,
@@ -57,7 +60,10 @@ export default function BirthDateField({ control, hint }) {
       <Typography variant="label">{t('person.birthDate')}</Typography>
       <Row wrap>
         {PARTS.map((part) => (
-          <View key={part.name} style={styles.part}>
+          <View
+            key={part.name}
+            style={[styles.part, { flexBasis: part.length * DIGIT_WIDTH * fontScale }]}
+          >
             <Typography variant="detail" color="muted">
               {t(`person.${part.name}`)}
             </Typography>
@@ -68,6 +74,7 @@ export default function BirthDateField({ control, hint }) {
               }}
               label={t(`person.${part.name}`)}
               placeholder=""
+              invalid={fieldState.invalid}
               inputMode="numeric"
               maxLength={part.length}
               value={texts[part.name]}
@@ -92,5 +99,5 @@ export default function BirthDateField({ control, hint }) {
 
 const styles = StyleSheet.create({
   field: { gap: 6, marginTop: 4 },
-  part: { flexGrow: 1, flexBasis: 88, gap: 4 },
+  part: { flexGrow: 1, minWidth: 88, gap: 4 },
 });

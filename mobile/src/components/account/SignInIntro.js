@@ -1,11 +1,14 @@
 import { StyleSheet, View } from 'react-native';
+import Decoration from '../Decoration';
 import IconCircle from '../IconCircle';
 import Typography from '../Typography';
 
 export default function SignInIntro({ icon, title, message }) {
   return (
     <View style={styles.intro}>
-      <IconCircle icon={icon} tone="success" size={56} />
+      <Decoration>
+        <IconCircle icon={icon} tone="success" size={56} />
+      </Decoration>
       <Typography role="heading" aria-level={2} variant="title" style={styles.title}>
         {title}
       </Typography>

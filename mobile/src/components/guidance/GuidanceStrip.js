@@ -4,15 +4,14 @@ import { describeAlert } from '../../guidance/describeAlert';
 import { useGuidedTrip } from '../../guidance/useGuidedTrip';
 import { useFormatters } from '../../i18n/useFormatters';
 import { CONTROL_HEIGHT, GUTTER } from '../../theme/metrics';
-import { MAX_BAR_FONT_SCALE } from '../../theme/textVariants';
 import { useTheme } from '../../theme/useTheme';
+import Decoration from '../Decoration';
 import Icon from '../Icon';
 import Touchable from '../Touchable';
 import Typography from '../Typography';
 import { findMostUrgentAlert } from './findMostUrgentAlert';
 
 const VERTICAL_PADDING = 8;
-const TEXT_PROPS = { color: 'onFill', maxFontSizeMultiplier: MAX_BAR_FONT_SCALE };
 
 /** Summarises the guided trip on other screens. It renders nothing while there is none. */
 export default function GuidanceStrip({ topInset = 0, onPress }) {
@@ -42,21 +41,23 @@ export default function GuidanceStrip({ topInset = 0, onPress }) {
         },
       ]}
     >
-      <Icon name={alert ? 'notifications' : leg.mode} size={24} color="onFill" />
+      <Decoration>
+        <Icon name={alert ? 'notifications' : leg.mode} size={24} color="onFill" />
+      </Decoration>
       <View style={styles.texts}>
-        <Typography variant="tag" weight="medium" {...TEXT_PROPS}>
+        <Typography variant="tag" weight="medium" color="onFill">
           {caption}
         </Typography>
-        <Typography variant="label" {...TEXT_PROPS}>
+        <Typography variant="label" color="onFill">
           {target.label}
         </Typography>
       </View>
       {hasCountdown && (
-        <Typography tabular variant="header" weight="bold" {...TEXT_PROPS}>
+        <Typography tabular variant="header" weight="bold" color="onFill">
           {formatDuration(target.remainingMinutes)}
         </Typography>
       )}
-      <Icon name="chevron-up" size={18} color="onFill" />
+      <Icon name="chevron-forward" size={18} color="onFill" />
     </Touchable>
   );
 }

@@ -1,5 +1,6 @@
 import { getRides } from '@perron/rules/journeys';
 import { useTranslation } from 'react-i18next';
+import { useSafeAreaFrame } from 'react-native-safe-area-context';
 import { useFormatters } from '../../i18n/useFormatters';
 import { createThemedStyles } from '../../theme/createThemedStyles';
 import { useIsLargeText } from '../../theme/useFontScale';
@@ -14,6 +15,10 @@ import PlatformSign from './PlatformSign';
 import { getPlatformKeys } from './platformTexts';
 import { useHasDeparted } from './useHasDeparted';
 import { useJourneyTexts } from './useJourneyTexts';
+
+// Estimates of one leg in the chain, and of the margins plus a named platform sign.
+const LEG_WIDTH = 52;
+const WIDTH_BESIDE_LEGS = 160;
 
 /** `dayLabel` names the day of a journey that does not depart on the day that was asked for. */
 export default function JourneyCard({
@@ -32,6 +37,9 @@ export default function JourneyCard({
   const [firstRide] = getRides(journey);
   const departedLabel = useHasDeparted(journey) && t('journey.departed');
   const isLargeText = useIsLargeText();
+  const { width } = useSafeAreaFrame();
+  const hasRoomForPlatformName =
+    isLargeText || journey.legs.length * LEG_WIDTH + WIDTH_BESIDE_LEGS <= width;
   const label = [departedLabel, dayLabel, describeJourney(journey, tags)]
     .filter(Boolean)
     .join(', ');
@@ -56,13 +64,15 @@ export default function JourneyCard({
           </Typography>
         </Row>
       </Row>
-      <Row wrap spread>
+      <Row wrap={isLargeText} spread>
         <LegChain legs={journey.legs} />
         {Boolean(firstRide?.platform) && (
           <Row gap={6} style={styles.atEnd}>
-            <Typography variant="tag" weight="regular" color="muted">
-              {t(getPlatformKeys(firstRide.mode).name)}
-            </Typography>
+            {hasRoomForPlatformName && (
+              <Typography variant="tag" weight="regular" color="muted">
+                {t(getPlatformKeys(firstRide.mode).name)}
+              </Typography>
+            )}
             <PlatformSign
               mode={firstRide.mode}
               platform={firstRide.platform}

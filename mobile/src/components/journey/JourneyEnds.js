@@ -4,7 +4,7 @@ import Icon from '../Icon';
 import Row from '../Row';
 import Typography from '../Typography';
 
-/** Origin and destination, each with its pin and time. */
+/** Origin and destination, each with its pin and, if known, its time. */
 export default function JourneyEnds({ fromLabel, toLabel, departAt, arriveAt }) {
   const { formatTime } = useFormatters();
   const ends = [
@@ -18,9 +18,11 @@ export default function JourneyEnds({ fromLabel, toLabel, departAt, arriveAt }) 
           <Icon name="location" size={18} color={color} />
           <Row wrap spread style={styles.texts}>
             <Typography variant="label">{label}</Typography>
-            <Typography tabular variant="label">
-              {formatTime(instant)}
-            </Typography>
+            {Boolean(instant) && (
+              <Typography tabular variant="label">
+                {formatTime(instant)}
+              </Typography>
+            )}
           </Row>
         </Row>
       ))}

@@ -3,6 +3,14 @@ import Row from '../Row';
 import Tag from '../Tag';
 import { useHasDeparted } from './useHasDeparted';
 
+const ASSISTANCE_NOTICE_TYPES = ['assistance_required', 'assistance_booked_only'];
+
+function needsAssistance({ legs }) {
+  return legs
+    .flatMap((leg) => leg.notices)
+    .some(({ type }) => ASSISTANCE_NOTICE_TYPES.includes(type));
+}
+
 /** `tags` are the preferences under which `journey` is the best. */
 export default function JourneyTags({ journey, tags, children }) {
   const { t } = useTranslation();
@@ -21,6 +29,9 @@ export default function JourneyTags({ journey, tags, children }) {
         />
       ))}
       {journey.accessible && <Tag icon="wheelchair" label={t('journey.accessible')} />}
+      {journey.wheelchair && needsAssistance(journey) && (
+        <Tag tone="info" icon="call" label={t('journey.needsAssistance')} />
+      )}
       {children}
     </Row>
   );

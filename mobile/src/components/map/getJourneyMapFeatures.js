@@ -1,9 +1,8 @@
 import { decodeShape } from '@perron/rules/geometry';
 import { getRides, isRide } from '@perron/rules/journeys';
+import { getLocalStopName } from './getLocalStopName';
 import PlacePin from './PlacePin';
 import StopDot from './StopDot';
-
-const TOWN_PREFIX_PATTERN = /^[^,]+, /;
 
 function createLine(leg, legIndex, colors) {
   const points = decodeShape(leg.shape);
@@ -34,7 +33,7 @@ function createIntermediateMarkers(ride, rideIndex) {
   return ride.stops.map((stop, stopIndex) =>
     createMarker(
       `stop-${rideIndex}-${stopIndex}`,
-      { ...stop, label: stop.label.replace(TOWN_PREFIX_PATTERN, '') },
+      { ...stop, label: getLocalStopName(stop) },
       <StopDot color={ride.mode} />,
     ),
   );

@@ -1,17 +1,20 @@
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { useFormatters } from '../../i18n/useFormatters';
+import TravellerSummary from '../account/TravellerSummary';
 import Card from '../Card';
 import Divider from '../Divider';
+import { useJourneyTexts } from '../journey/useJourneyTexts';
 import Perforation from '../tickets/Perforation';
+import Typography from '../Typography';
 import AmountRow from './AmountRow';
 import { getPaymentMethodLabel } from './paymentMethodLabels';
-import ReceiptTraveller from './ReceiptTraveller';
 import RouteSummary from './RouteSummary';
 
 export default function Receipt({ order }) {
   const { t } = useTranslation();
   const { formatPrice } = useFormatters();
+  const { describePrice } = useJourneyTexts();
   const methodLabel = getPaymentMethodLabel({
     paymentMethod: order.paymentMethod,
     last4: order.cardLast4,
@@ -24,7 +27,16 @@ export default function Receipt({ order }) {
         <RouteSummary journey={order.journey} />
         <Divider />
         {order.travellers.map((traveller, index) => (
-          <ReceiptTraveller key={index} traveller={traveller} />
+          <TravellerSummary
+            accessible
+            key={index}
+            traveller={traveller}
+            detail={t(`fareClasses.${traveller.fareClass}`)}
+          >
+            <Typography tabular weight="medium">
+              {describePrice(traveller.priceCents)}
+            </Typography>
+          </TravellerSummary>
         ))}
       </View>
       <Perforation />

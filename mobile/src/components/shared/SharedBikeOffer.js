@@ -4,6 +4,7 @@ import { StyleSheet, View } from 'react-native';
 import { useBikeOffer } from '../../api/sharedTransport';
 import { useFormatters } from '../../i18n/useFormatters';
 import Card from '../Card';
+import Decoration from '../Decoration';
 import Icon from '../Icon';
 import { useJourneyTexts } from '../journey/useJourneyTexts';
 import Row from '../Row';
@@ -28,7 +29,9 @@ export default function SharedBikeOffer({ journey }) {
     <>
       <Card onPress={() => setIsSheetOpen(true)}>
         <Row gap={12}>
-          <VehicleTile type="bike" drawingWidth={48} style={styles.tile} />
+          <Decoration>
+            <VehicleTile type="bike" drawingWidth={48} style={styles.tile} />
+          </Decoration>
           <View style={styles.texts}>
             <Typography variant="label">
               {t('shared.offerTitle', { duration: formatDuration(savedMinutes) })}

@@ -2,12 +2,11 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { selectNearestPerType } from '@perron/rules/sharedTransport';
 import { useSharedStations } from '../../api/sharedTransport';
-import { TOUCH_TARGET } from '../../theme/metrics';
 import PlacePin from '../map/PlacePin';
 import Notice from '../Notice';
 import QuerySection from '../QuerySection';
 import Row from '../Row';
-import Touchable from '../Touchable';
+import TextButton from '../TextButton';
 import Typography from '../Typography';
 import SharedStationCard from './SharedStationCard';
 import { useStationMarkers } from './useStationMarkers';
@@ -26,15 +25,11 @@ export default function SharedEndCards({ kind, place, onOpenMap }) {
         <Typography variant="detail" weight="medium" color="muted" style={styles.place}>
           {place.label}
         </Typography>
-        <Touchable
+        <TextButton
+          label={t('shared.map')}
           aria-label={`${t('shared.map')}, ${place.label}`}
           onPress={() => onOpenMap(place)}
-          style={styles.mapLink}
-        >
-          <Typography variant="detail" weight="semibold" color="primaryText">
-            {t('shared.map')}
-          </Typography>
-        </Touchable>
+        />
       </Row>
       <QuerySection query={query}>
         {stations.length === 0 && <Notice message={t('shared.none')} />}
@@ -55,11 +50,6 @@ export default function SharedEndCards({ kind, place, onOpenMap }) {
 
 const styles = StyleSheet.create({
   place: { flex: 1 },
-  mapLink: {
-    minWidth: TOUCH_TARGET,
-    minHeight: TOUCH_TARGET,
-    alignItems: 'flex-end',
-    justifyContent: 'center',
-  },
+
   cards: { flexDirection: 'row', flexWrap: 'wrap', gap: 6 },
 });

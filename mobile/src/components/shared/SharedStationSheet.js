@@ -20,7 +20,7 @@ import VehicleTile from './VehicleTile';
 export default function SharedStationSheet({ station, origin, onClose }) {
   const { t } = useTranslation();
   const { browser } = useDevice();
-  const { describeFreeSlots } = useStationTexts();
+  const { describeFreeSlots, describeService } = useStationTexts();
   const wheelchair = useQueryStore((state) => state.wheelchair);
   const { provider, rentalUris, type } = station;
   const rentalUri = Platform.select(rentalUris);
@@ -52,10 +52,9 @@ export default function SharedStationSheet({ station, origin, onClose }) {
       <Row wrap gap={14}>
         <VehicleTile type={type} drawingWidth={84} style={styles.tile} />
         <View style={styles.texts}>
-          <Typography
-            variant="detail"
-            color="muted"
-          >{`${t(`shared.types.${type}`)} · ${provider}`}</Typography>
+          <Typography variant="detail" color="muted">
+            {describeService(station)}
+          </Typography>
           <AvailabilityText station={station} variant="title" />
           {station.freeSlots !== null && (
             <Typography variant="detail">{describeFreeSlots(station)}</Typography>

@@ -18,6 +18,12 @@ export function useStationTexts() {
     return freeSlots === null ? null : t('shared.freeSlots', { count: freeSlots });
   }
 
+  /** A free-floating vehicle is named after its provider, which then needs no repeating. */
+  function describeService({ type, provider, name }) {
+    const typeName = t(`shared.types.${type}`);
+    return provider === name ? typeName : `${typeName} · ${provider}`;
+  }
+
   function describePin(station) {
     return [
       t(`shared.types.${station.type}`),
@@ -32,5 +38,5 @@ export function useStationTexts() {
     return [describePin(station), describeFreeSlots(station), walk].filter(Boolean).join(', ');
   }
 
-  return { describeAvailability, describeFreeSlots, describePin, describeStation };
+  return { describeAvailability, describeFreeSlots, describePin, describeService, describeStation };
 }

@@ -5,6 +5,7 @@ import { useNow } from '../../hooks/useNow';
 import { useFormatters } from '../../i18n/useFormatters';
 import { createThemedStyles } from '../../theme/createThemedStyles';
 import { RADIUS } from '../../theme/metrics';
+import Decoration from '../Decoration';
 import Icon from '../Icon';
 import Touchable from '../Touchable';
 import Typography from '../Typography';
@@ -30,9 +31,11 @@ export default function NextTicketCard({ onOpen }) {
           onPress={() => onOpen('TicketDetail', { orderId: ticket.orderId })}
           style={styles.card}
         >
-          <View style={styles.symbol}>
-            <Icon name="qr-code" size={22} color="sign" />
-          </View>
+          <Decoration>
+            <View style={styles.symbol}>
+              <Icon name="qr-code" size={22} color="sign" />
+            </View>
+          </Decoration>
           <View style={styles.texts}>
             <Typography variant="tag" weight="medium" color="onSignAccent">
               {`${formatDay(ticket.validFrom, now)} · ${getStatusLabel(ticket, now)}`}

@@ -1,12 +1,11 @@
 import { useTranslation } from 'react-i18next';
 import Button from '../../components/Button';
 import ButtonRow from '../../components/ButtonRow';
-import Icon from '../../components/Icon';
 import Receipt from '../../components/orders/Receipt';
+import OutcomeHeadline from '../../components/OutcomeHeadline';
 import Screen from '../../components/Screen';
 import { useStartGuidance } from '../../guidance/useStartGuidance';
 import DepartureCard from './DepartureCard';
-import PaymentHeadline from './PaymentHeadline';
 
 /** `journey` is the planned journey of `order`, or null if the basket no longer holds it. */
 export default function PaymentComplete({ header, order, journey, onOpen }) {
@@ -32,9 +31,9 @@ export default function PaymentComplete({ header, order, journey, onOpen }) {
         </ButtonRow>
       }
     >
-      <PaymentHeadline
-        tint="primaryTint"
-        symbol={<Icon name="checkmark-circle" size={78} color="primaryText" />}
+      <OutcomeHeadline
+        tone="success"
+        icon="checkmark-sharp"
         title={t('payment.complete')}
         message={t('payment.ticketsSaved', { count: order.tickets.length })}
       />

@@ -1,10 +1,9 @@
 import { useTranslation } from 'react-i18next';
 import { getErrorMessage } from '../../api/errors';
 import Button from '../../components/Button';
-import Icon from '../../components/Icon';
 import Receipt from '../../components/orders/Receipt';
+import OutcomeHeadline from '../../components/OutcomeHeadline';
 import Screen from '../../components/Screen';
-import PaymentHeadline from './PaymentHeadline';
 
 /** The outcome of an order that has no valid tickets: failed, cancelled or refunded. */
 export default function PaymentFailed({ header, order, onRetry }) {
@@ -14,9 +13,9 @@ export default function PaymentFailed({ header, order, onRetry }) {
       header={header}
       footer={<Button icon="refresh" label={t('common.retry')} onPress={onRetry} />}
     >
-      <PaymentHeadline
-        tint="dangerTint"
-        symbol={<Icon name="close-circle" size={78} color="dangerText" />}
+      <OutcomeHeadline
+        tone="danger"
+        icon="close-sharp"
         title={t(`orderStatus.${order.status}`)}
         message={
           order.failureReason

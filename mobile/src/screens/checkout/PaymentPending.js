@@ -1,22 +1,19 @@
 import { useTranslation } from 'react-i18next';
-import { ActivityIndicator } from 'react-native';
 import { useCancelOrder } from '../../api/orders';
 import Button from '../../components/Button';
 import ButtonRow from '../../components/ButtonRow';
-import Icon from '../../components/Icon';
 import Notice from '../../components/Notice';
 import Receipt from '../../components/orders/Receipt';
+import OutcomeHeadline from '../../components/OutcomeHeadline';
 import Screen from '../../components/Screen';
 import { showErrorToast } from '../../components/toasts';
 import { useIsOnline } from '../../hooks/useIsOnline';
 import { usePaymentPage } from '../../hooks/usePaymentPage';
 import { startPaymentPoll, usePaymentPollInterval } from '../../stores/paymentPollStore';
-import { useTheme } from '../../theme/useTheme';
-import PaymentHeadline from './PaymentHeadline';
 
 export default function PaymentPending({ header, order }) {
   const { t } = useTranslation();
-  const { colors } = useTheme();
+
   const { openPaymentPage } = usePaymentPage();
   const cancelOrder = useCancelOrder();
   const isOnline = useIsOnline();
@@ -57,15 +54,10 @@ export default function PaymentPending({ header, order }) {
         </>
       }
     >
-      <PaymentHeadline
-        tint="accentTint"
-        symbol={
-          isPolling ? (
-            <ActivityIndicator size="large" color={colors.accentText} />
-          ) : (
-            <Icon name="time-outline" size={48} color="accentText" />
-          )
-        }
+      <OutcomeHeadline
+        tone="warning"
+        icon="time-outline"
+        loading={isPolling}
         title={t('orderStatus.pending')}
         message={isPolling && order.redirectUrl ? t('payment.waiting') : t('payment.unconfirmed')}
       />

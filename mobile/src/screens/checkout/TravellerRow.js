@@ -1,20 +1,20 @@
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
-import Avatar from '../../components/account/Avatar';
+import { StyleSheet } from 'react-native';
+import TravellerSummary from '../../components/account/TravellerSummary';
 import { useFareClassLabel } from '../../components/account/useFareClassLabel';
 import Icon from '../../components/Icon';
+import { useJourneyTexts } from '../../components/journey/useJourneyTexts';
 import Row from '../../components/Row';
 import SelectionMark from '../../components/SelectionMark';
 import Touchable from '../../components/Touchable';
 import Typography from '../../components/Typography';
-import { useFormatters } from '../../i18n/useFormatters';
 import { setCompanionSelected, updateBasket } from '../../stores/basketStore';
 import { TOUCH_TARGET } from '../../theme/metrics';
 
 export default function TravellerRow({ traveller, onOpen }) {
   const { id, name, fareClass, priceCents, isSelf, isSelected } = traveller;
   const { t } = useTranslation();
-  const { formatPrice } = useFormatters();
+  const { describePrice } = useJourneyTexts();
   const getFareClassLabel = useFareClassLabel();
 
   function toggleTraveller() {
@@ -36,18 +36,16 @@ export default function TravellerRow({ traveller, onOpen }) {
         style={styles.toggle}
       >
         <SelectionMark square selected={isSelected} />
-        <Avatar name={name} fareClass={fareClass} />
-        <Row wrap style={styles.details}>
-          <View style={styles.texts}>
-            <Typography weight="medium">{isSelf ? t('checkout.you', { name }) : name}</Typography>
-            <Typography variant="detail" color="muted">
-              {getFareClassLabel(fareClass)}
-            </Typography>
-          </View>
+        <TravellerSummary
+          traveller={traveller}
+          name={isSelf ? t('checkout.you', { name }) : name}
+          detail={getFareClassLabel(fareClass)}
+          style={styles.summary}
+        >
           <Typography tabular weight="medium" color={isSelected ? 'text' : 'muted'}>
-            {priceCents > 0 ? formatPrice(priceCents) : t('journey.free')}
+            {describePrice(priceCents)}
           </Typography>
-        </Row>
+        </TravellerSummary>
       </Touchable>
       <Touchable
         aria-label={t('person.edit', { name })}
@@ -69,8 +67,7 @@ const styles = StyleSheet.create({
     paddingStart: 14,
     paddingVertical: 6,
   },
-  details: { flex: 1, rowGap: 0 },
-  texts: { flexGrow: 1, flexShrink: 1 },
+  summary: { flex: 1 },
   edit: {
     width: TOUCH_TARGET,
     height: TOUCH_TARGET,

@@ -1,10 +1,10 @@
 import { StyleSheet, View } from 'react-native';
+import Decoration from '../../components/Decoration';
 import IconCircle from '../../components/IconCircle';
 import Row from '../../components/Row';
 import Typography from '../../components/Typography';
 import { describeAlert, describeWalkAfter } from '../../guidance/describeAlert';
 import { RADIUS } from '../../theme/metrics';
-import { useIsLargeText } from '../../theme/useFontScale';
 import { useTheme } from '../../theme/useTheme';
 
 const APPEARANCE_BY_TYPE = {
@@ -19,7 +19,7 @@ const APPEARANCE_BY_TYPE = {
 /** Renders nothing for a new arrival platform, which asks no action of the traveller. */
 export default function AlertBanner({ alert, journey }) {
   const { colors } = useTheme();
-  const isLargeText = useIsLargeText();
+
   const appearance = APPEARANCE_BY_TYPE[alert.type];
   if (!appearance) return null;
 
@@ -33,14 +33,14 @@ export default function AlertBanner({ alert, journey }) {
       gap={12}
       style={[styles.banner, { backgroundColor: colors[appearance.color] }]}
     >
-      {!isLargeText && (
+      <Decoration>
         <IconCircle
           icon={appearance.icon}
           background="onFill"
           foreground={appearance.color}
           size={42}
         />
-      )}
+      </Decoration>
       <View style={styles.texts}>
         <Typography variant="header" weight="bold" color="onFill">
           {title}

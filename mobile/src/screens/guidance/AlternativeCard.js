@@ -3,6 +3,7 @@ import { coversJourney } from '@perron/rules/guidance/ticketCoverage';
 import { useTranslation } from 'react-i18next';
 import JourneyCard from '../../components/journey/JourneyCard';
 import { useJourneyTexts } from '../../components/journey/useJourneyTexts';
+import Row from '../../components/Row';
 import Tag from '../../components/Tag';
 import { useFormatters } from '../../i18n/useFormatters';
 
@@ -27,7 +28,11 @@ export default function AlternativeCard({ journey, ticket, now, onPress }) {
     .join(', ');
   return (
     <JourneyCard journey={journey} dayLabel={dayLabel} aria-label={label} onPress={onPress}>
-      {coverageTag && <Tag {...coverageTag} />}
+      {coverageTag && (
+        <Row>
+          <Tag {...coverageTag} />
+        </Row>
+      )}
     </JourneyCard>
   );
 }

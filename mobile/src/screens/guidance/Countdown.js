@@ -3,13 +3,16 @@ import { StyleSheet, View } from 'react-native';
 import Row from '../../components/Row';
 import Typography from '../../components/Typography';
 import { useFormatters } from '../../i18n/useFormatters';
+import { useFontScale } from '../../theme/useFontScale';
 
+const MIN_PLACE_WIDTH = 140;
 const MAX_LARGE_MINUTES = 99;
 
 /** The minutes until the next place, beside its name, time and delay. */
 export default function Countdown({ progress: { phase, target } }) {
   const { t } = useTranslation();
   const { formatDuration, formatNumber, formatSpokenDuration, formatTime } = useFormatters();
+  const fontScale = useFontScale();
   const { label, instant, delayMinutes, remainingMinutes } = target;
   return (
     <Row wrap spread gap={12}>
@@ -24,16 +27,14 @@ export default function Countdown({ progress: { phase, target } }) {
           <Typography variant="hero">{formatDuration(remainingMinutes)}</Typography>
         ) : (
           <>
-            <Typography variant="countdown" maxFontSizeMultiplier={1.4}>
-              {formatNumber(remainingMinutes)}
-            </Typography>
+            <Typography variant="countdown">{formatNumber(remainingMinutes)}</Typography>
             <Typography variant="title" weight="semibold" color="muted">
               {t('guidance.minuteUnit')}
             </Typography>
           </>
         )}
       </Row>
-      <View style={styles.place}>
+      <View style={[styles.place, { flexBasis: MIN_PLACE_WIDTH * fontScale }]}>
         <Typography variant="detail" weight="medium" color="muted" align="end">
           {t(`guidancePhases.${phase}`)}
         </Typography>

@@ -26,7 +26,13 @@ export default function LiveTripScreen({ navigation }) {
   const tickets = useTicketStore((state) => state.tickets);
   const { journey, replacedJourneyIds } = useGuidanceStore();
   const [isConfirmingEnd, setIsConfirmingEnd] = useState(false);
-  const header = <ScreenHeader title={t('guidance.title')} onClose={() => navigation.popToTop()} />;
+  const header = (
+    <ScreenHeader
+      title={t('guidance.title')}
+      closeIcon="chevron-down"
+      onClose={() => navigation.popToTop()}
+    />
+  );
   const openPlanner = () => openTab(navigation, 'Plan', 'Planner');
 
   if (!trip) {
@@ -78,7 +84,7 @@ export default function LiveTripScreen({ navigation }) {
       {trip.dueAlerts.map((alert) => (
         <AlertBanner key={alert.id} alert={alert} journey={trip.journey} />
       ))}
-      {!hasArrived && <StatusNotices />}
+
       {trip.progress.disruption && (
         <Alternatives
           trip={trip}
@@ -88,6 +94,7 @@ export default function LiveTripScreen({ navigation }) {
         />
       )}
       <TripProgress trip={trip} />
+      {!hasArrived && <StatusNotices />}
       <ProgressMap trip={trip} />
       {isConfirmingEnd && (
         <ConfirmSheet

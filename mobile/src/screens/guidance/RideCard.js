@@ -1,34 +1,26 @@
-import { useTranslation } from 'react-i18next';
 import Card from '../../components/Card';
 import Divider from '../../components/Divider';
 import LegNotices from '../../components/journey/LegNotices';
-import LineBadge from '../../components/journey/LineBadge';
+import LineAndDirection from '../../components/journey/LineAndDirection';
 import LiveTag from '../../components/journey/LiveTag';
 import Notice from '../../components/Notice';
-import Row from '../../components/Row';
-import Typography from '../../components/Typography';
 import { describeWalk } from '../../guidance/describeAlert';
 import Countdown from './Countdown';
 import StopTimeline from './StopTimeline';
 
-export default function RideCard({ trip: { progress, now } }) {
-  const { t } = useTranslation();
+export default function RideCard({ trip: { progress, now, dueAlerts } }) {
   const { phase, leg, rides, lastPassedIndex } = progress;
   const [ride] = rides;
   const liveLeg = [leg, ...ride.legs].find((candidate) => candidate.live);
+  const hasWalkBanner = dueAlerts.some((alert) => alert.type === 'transfer');
+
   return (
     <Card>
-      <Row wrap spread>
-        <Row wrap>
-          <LineBadge mode={leg.mode} line={leg.line} />
-          <Typography variant="detail" color="muted">
-            {t('journey.towards', { direction: ride.lastLeg.direction })}
-          </Typography>
-        </Row>
+      <LineAndDirection mode={leg.mode} line={leg.line} direction={ride.lastLeg.direction}>
         <LiveTag updatedAt={liveLeg?.live.updatedAt} />
-      </Row>
+      </LineAndDirection>
       <Countdown progress={progress} />
-      {phase === 'boarding' && ride.walkBefore && (
+      {phase === 'boarding' && ride.walkBefore && !hasWalkBanner && (
         <Notice icon="walk" message={describeWalk(ride.walkBefore, leg)} />
       )}
       {ride.legs.map((rideLeg, legIndex) => (

@@ -1,18 +1,17 @@
 import { useTranslation } from 'react-i18next';
 import Notice from '../../components/Notice';
-import { useDevice } from '../../device/DeviceContext';
 import { useIsOnline } from '../../hooks/useIsOnline';
 import { usePermission } from '../../hooks/usePermission';
 
 /** Says what guidance cannot do while the phone is offline or notifications are off. */
 export default function StatusNotices() {
   const { t } = useTranslation();
-  const { browser } = useDevice();
+
   const isOnline = useIsOnline();
-  const { status, isGranted, requestPermission } = usePermission('notifications');
+  const { status, isGranted, allowPermission } = usePermission('notifications');
   const allowAction = {
     label: t('onboarding.notificationsAllow'),
-    onPress: () => (status === 'denied' ? browser.openSettings() : requestPermission()),
+    onPress: allowPermission,
   };
   return (
     <>

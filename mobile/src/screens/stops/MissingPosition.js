@@ -3,7 +3,6 @@ import { useTranslation } from 'react-i18next';
 import EmptyState from '../../components/EmptyState';
 import ErrorState from '../../components/ErrorState';
 import Skeleton from '../../components/Skeleton';
-import { useDevice } from '../../device/DeviceContext';
 import { usePermission } from '../../hooks/usePermission';
 
 const LOCATION_QUERIES = { queryKey: ['location'] };
@@ -11,10 +10,10 @@ const LOCATION_QUERIES = { queryKey: ['location'] };
 /** Stands in for the map while the phone has no position: waiting, not allowed, or no fix. */
 export default function MissingPosition() {
   const { t } = useTranslation();
-  const { browser } = useDevice();
+
   const queryClient = useQueryClient();
   const isLocating = useIsFetching(LOCATION_QUERIES) > 0;
-  const { isGranted, requestPermission, status } = usePermission('location');
+  const { isGranted, allowPermission } = usePermission('location');
 
   if (isLocating) return <Skeleton />;
   if (isGranted) {
@@ -25,13 +24,13 @@ export default function MissingPosition() {
       />
     );
   }
-  const allowLocation = () => (status === 'denied' ? browser.openSettings() : requestPermission());
+
   return (
     <EmptyState
       icon="location-outline"
       title={t('onboarding.locationTitle')}
       message={t('onboarding.locationReason')}
-      action={{ label: t('onboarding.locationAllow'), onPress: allowLocation }}
+      action={{ label: t('onboarding.locationAllow'), onPress: allowPermission }}
     />
   );
 }

@@ -1,6 +1,7 @@
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import Icon from '../../components/Icon';
+import { getLocalStopName } from '../../components/map/getLocalStopName';
 import Row from '../../components/Row';
 import Touchable from '../../components/Touchable';
 import Typography from '../../components/Typography';
@@ -9,7 +10,6 @@ import { useFormatters } from '../../i18n/useFormatters';
 import { createThemedStyles } from '../../theme/createThemedStyles';
 import { TOUCH_TARGET } from '../../theme/metrics';
 import DepartureRow from './DepartureRow';
-import { getLocalStopName } from './getLocalStopName';
 
 const MAX_DEPARTURE_COUNT = 2;
 
@@ -27,13 +27,15 @@ export default function NearbyStopItem({ stop, wheelchair, onPress }) {
         onPress={onPress}
         style={styles.heading}
       >
-        <Row wrap gap={6} style={styles.names}>
-          <Typography variant="label">{getLocalStopName(stop)}</Typography>
-          <Typography variant="tag" weight="regular" color="muted">
-            {distance}
-          </Typography>
+        <Row wrap spread style={styles.names}>
+          <Row wrap gap={6}>
+            <Typography variant="label">{getLocalStopName(stop)}</Typography>
+            <Typography variant="tag" weight="regular" color="muted">
+              {distance}
+            </Typography>
+          </Row>
+          <WalkTime emphasized minutes={stop.walkMinutes} wheelchair={wheelchair} />
         </Row>
-        <WalkTime emphasized minutes={stop.walkMinutes} wheelchair={wheelchair} />
         <Icon name="chevron-forward" size={16} color="outline" />
       </Touchable>
       {stop.departures.slice(0, MAX_DEPARTURE_COUNT).map((departure) => (
@@ -56,6 +58,7 @@ const useStyles = createThemedStyles((colors) => ({
     gap: 4,
     minHeight: TOUCH_TARGET,
     marginBottom: -8,
+    paddingVertical: 8,
   },
-  names: { flex: 1 },
+  names: { flex: 1, rowGap: 0 },
 }));

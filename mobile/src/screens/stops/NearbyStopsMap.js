@@ -4,6 +4,7 @@ import { useWalk } from '../../api/geography';
 import { useSharedStations } from '../../api/sharedTransport';
 import { useNearbyStops } from '../../api/stops';
 import LiveTag from '../../components/journey/LiveTag';
+import { getLocalStopName } from '../../components/map/getLocalStopName';
 import ModePin from '../../components/map/ModePin';
 import PositionDot from '../../components/map/PositionDot';
 import QuerySection from '../../components/QuerySection';
@@ -15,7 +16,6 @@ import { useFormatters } from '../../i18n/useFormatters';
 import { useQueryStore } from '../../stores/queryStore';
 import { useTheme } from '../../theme/useTheme';
 import { getLatestLiveUpdate } from './getLatestLiveUpdate';
-import { getLocalStopName } from './getLocalStopName';
 import MapSheetLayout from './MapSheetLayout';
 import NearbyStopList from './NearbyStopList';
 

@@ -9,7 +9,6 @@ import QuerySection from '../../components/QuerySection';
 import Screen from '../../components/Screen';
 import ScreenHeader from '../../components/ScreenHeader';
 import { useStationMarkers } from '../../components/shared/useStationMarkers';
-import { MAX_BAR_FONT_SCALE } from '../../theme/textVariants';
 import MapSheetLayout from './MapSheetLayout';
 import SharedStationRow from './SharedStationRow';
 
@@ -43,7 +42,6 @@ export default function SharedMapScreen({ navigation, route }) {
         options={typeOptions}
         value={selectedType}
         onChange={setSelectedType}
-        maxFontSizeMultiplier={MAX_BAR_FONT_SCALE}
       />
     </ScreenHeader>
   );

@@ -1,4 +1,5 @@
 import { View } from 'react-native';
+import Decoration from '../../components/Decoration';
 import Icon from '../../components/Icon';
 import Row from '../../components/Row';
 import AvailabilityText from '../../components/shared/AvailabilityText';
@@ -10,11 +11,13 @@ import WalkTime from '../../components/walk/WalkTime';
 import { createThemedStyles } from '../../theme/createThemedStyles';
 
 export default function SharedStationRow({ station, onPress }) {
-  const { describeStation } = useStationTexts();
+  const { describeService, describeStation } = useStationTexts();
   const styles = useStyles();
   return (
     <Touchable aria-label={describeStation(station)} onPress={onPress} style={styles.row}>
-      <VehicleTile type={station.type} drawingWidth={45} />
+      <Decoration>
+        <VehicleTile type={station.type} drawingWidth={45} />
+      </Decoration>
       <View style={styles.texts}>
         <Row wrap spread>
           <Typography variant="label">{station.name}</Typography>
@@ -23,7 +26,7 @@ export default function SharedStationRow({ station, onPress }) {
         <Row wrap>
           <AvailabilityText station={station} />
           <Typography variant="tag" weight="regular" color="muted">
-            {station.provider}
+            {describeService(station)}
           </Typography>
         </Row>
       </View>

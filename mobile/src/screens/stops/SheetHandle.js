@@ -2,12 +2,12 @@ import { useBottomSheet } from '@gorhom/bottom-sheet';
 import { createContext, useContext } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
+import Bar from '../../components/Bar';
 import IconButton from '../../components/IconButton';
 import Row from '../../components/Row';
 import Typography from '../../components/Typography';
 import { createThemedStyles } from '../../theme/createThemedStyles';
 import { GUTTER, RADIUS } from '../../theme/metrics';
-import { MAX_BAR_FONT_SCALE } from '../../theme/textVariants';
 
 // BottomSheet passes no props of ours to its handle.
 export const SheetHeaderContext = createContext(null);
@@ -19,16 +19,11 @@ export default function SheetHandle() {
   const { collapse, expand } = useBottomSheet();
   const { title, accessory, isExpanded } = useContext(SheetHeaderContext);
   return (
-    <View>
+    <Bar>
       <View style={styles.grip} />
       <Row gap={0} style={styles.header}>
         <Row wrap spread style={styles.titles}>
-          <Typography
-            role="heading"
-            aria-level={2}
-            variant="header"
-            maxFontSizeMultiplier={MAX_BAR_FONT_SCALE}
-          >
+          <Typography role="heading" aria-level={2} variant="header">
             {title}
           </Typography>
           {accessory}
@@ -40,7 +35,7 @@ export default function SheetHandle() {
           onPress={() => (isExpanded ? collapse() : expand())}
         />
       </Row>
-    </View>
+    </Bar>
   );
 }
 

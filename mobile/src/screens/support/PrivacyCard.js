@@ -1,6 +1,7 @@
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import Card from '../../components/Card';
+import Decoration from '../../components/Decoration';
 import IconCircle from '../../components/IconCircle';
 import Row from '../../components/Row';
 import Typography from '../../components/Typography';
@@ -18,7 +19,9 @@ export default function PrivacyCard() {
     <Card style={styles.card}>
       {Object.entries(TOPIC_ICONS).map(([topic, icon]) => (
         <Row key={topic} gap={12}>
-          <IconCircle icon={icon} tone="success" />
+          <Decoration>
+            <IconCircle icon={icon} tone="success" />
+          </Decoration>
           <Typography variant="detail">{t(`privacy.${topic}`)}</Typography>
         </Row>
       ))}

@@ -2,7 +2,7 @@ import { getRides } from '@perron/rules/journeys';
 import { getTicketStatus } from '@perron/rules/tickets';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
-import Avatar from '../../components/account/Avatar';
+import TravellerSummary from '../../components/account/TravellerSummary';
 import Card from '../../components/Card';
 import Icon from '../../components/Icon';
 import LegChain from '../../components/journey/LegChain';
@@ -62,30 +62,25 @@ export default function TicketCard({ ticket, now, isEmphasized, onPress }) {
         <RouteSummary journey={journey} />
       </View>
       <Perforation />
-      <Row wrap spread style={styles.section}>
-        <Row gap={10}>
-          <Avatar name={ticket.travellerName} fareClass={ticket.fareClass} />
-          <View style={styles.traveller}>
-            <Typography weight="medium">{ticket.travellerName}</Typography>
-            <Typography variant="detail" color="muted">
-              {fare}
-            </Typography>
-          </View>
-        </Row>
+      <TravellerSummary
+        traveller={{ name: ticket.travellerName, fareClass: ticket.fareClass }}
+        detail={fare}
+        style={styles.section}
+      >
         <Row gap={6} style={[styles.action, isEmphasized && styles.emphasized]}>
           <Icon name="qr-code" size={16} color={actionColor} />
           <Typography variant="label" color={actionColor}>
             {t('common.show')}
           </Typography>
         </Row>
-      </Row>
+      </TravellerSummary>
     </Card>
   );
 }
 
 const useStyles = createThemedStyles((colors) => ({
   section: { gap: 10, paddingHorizontal: 14, paddingVertical: 12 },
-  traveller: { flexShrink: 1 },
+
   action: {
     minHeight: TOUCH_TARGET,
     paddingHorizontal: 16,

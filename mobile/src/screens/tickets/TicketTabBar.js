@@ -7,7 +7,6 @@ import Typography from '../../components/Typography';
 import { useFormatters } from '../../i18n/useFormatters';
 import { createThemedStyles } from '../../theme/createThemedStyles';
 import { RADIUS } from '../../theme/metrics';
-import { MAX_BAR_FONT_SCALE } from '../../theme/textVariants';
 
 export default function TicketTabBar({ state, navigation, ticketsByPeriod }) {
   const { t } = useTranslation();
@@ -25,16 +24,11 @@ export default function TicketTabBar({ state, navigation, ticketsByPeriod }) {
               role="tab"
               label={t(`ticketPeriods.${name}`)}
               selected={isSelected}
-              maxFontSizeMultiplier={MAX_BAR_FONT_SCALE}
               onPress={() => navigation.navigate(name)}
             >
               {count > 0 && (
                 <View style={styles.badge}>
-                  <Typography
-                    variant="tag"
-                    color={isSelected ? 'primaryText' : 'muted'}
-                    maxFontSizeMultiplier={MAX_BAR_FONT_SCALE}
-                  >
+                  <Typography variant="tag" color={isSelected ? 'primaryText' : 'muted'}>
                     {formatNumber(count)}
                   </Typography>
                 </View>

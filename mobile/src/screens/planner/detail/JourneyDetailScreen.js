@@ -1,3 +1,4 @@
+import { useRef, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { useLiveJourney } from '../../../api/journeys';
@@ -21,6 +22,18 @@ export default function JourneyDetailScreen({ navigation, route }) {
   const styles = useStyles();
   const journey = useLiveJourney(route.params.journey);
   const { startGuidance } = useStartGuidance();
+  const scrollViewRef = useRef(null);
+  const [isMapExpanded, setIsMapExpanded] = useState(false);
+  const mapAction = {
+    icon: isMapExpanded ? 'map' : 'map-outline',
+    label: isMapExpanded ? t('journey.collapseMap') : t('journey.expandMap'),
+    onPress: toggleMap,
+  };
+
+  function toggleMap() {
+    setIsMapExpanded(!isMapExpanded);
+    scrollViewRef.current.scrollTo({ y: 0 });
+  }
 
   function buyTickets() {
     startBasket(journey);
@@ -42,7 +55,10 @@ export default function JourneyDetailScreen({ navigation, route }) {
 
   return (
     <Screen
-      header={<ScreenHeader title={t('journey.title')} onBack={navigation.goBack} />}
+      scrollViewRef={scrollViewRef}
+      header={
+        <ScreenHeader title={t('journey.title')} onBack={navigation.goBack} action={mapAction} />
+      }
       footer={
         <JourneyActions
           journey={journey}
@@ -53,7 +69,7 @@ export default function JourneyDetailScreen({ navigation, route }) {
       }
       contentStyle={styles.content}
     >
-      <ExpandableMap journey={journey} />
+      <ExpandableMap journey={journey} isExpanded={isMapExpanded} />
       <View style={styles.sheet}>
         <JourneySummary journey={journey} tags={route.params.tags ?? []} />
         <Divider />

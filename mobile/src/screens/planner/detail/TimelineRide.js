@@ -4,7 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import Icon from '../../../components/Icon';
 import LegNotices from '../../../components/journey/LegNotices';
-import LineBadge from '../../../components/journey/LineBadge';
+import LineAndDirection from '../../../components/journey/LineAndDirection';
 import { useJourneyTexts } from '../../../components/journey/useJourneyTexts';
 import Row from '../../../components/Row';
 import Tag from '../../../components/Tag';
@@ -32,13 +32,9 @@ export default function TimelineRide({ item: { leg } }) {
     <>
       <TimelineRow time={duration} rail={<RailSegment mode={leg.mode} />}>
         <View testID="ride" style={styles.ride}>
-          <Row wrap>
-            <LineBadge mode={leg.mode} line={leg.line} />
-            <Typography variant="detail">
-              {t('journey.towards', { direction: leg.direction })}
-            </Typography>
+          <LineAndDirection mode={leg.mode} line={leg.line} direction={leg.direction}>
             {leg.cancelled && <Tag tone="danger" label={t('journey.cancelled')} />}
-          </Row>
+          </LineAndDirection>
           <Row wrap>
             {leg.stops.length > 0 && (
               <Touchable

@@ -1,13 +1,18 @@
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import Card from '../../../components/Card';
+import Decoration from '../../../components/Decoration';
 import IconCircle from '../../../components/IconCircle';
 import Typography from '../../../components/Typography';
 import { useSavedPlacesStore } from '../../../stores/savedPlacesStore';
+import { useFontScale } from '../../../theme/useFontScale';
 import { NAMED_PLACE_ICONS, NAMED_PLACES } from '../places/namedPlaces';
+
+const MIN_CARD_WIDTH = 160;
 
 export default function NamedDestinations({ onSelect, onSetNamedPlace }) {
   const { t } = useTranslation();
+  const fontScale = useFontScale();
   const savedPlaces = useSavedPlacesStore();
   return (
     <View style={styles.destinations}>
@@ -18,9 +23,11 @@ export default function NamedDestinations({ onSelect, onSetNamedPlace }) {
             key={name}
             testID={`${name}-shortcut`}
             onPress={() => (place ? onSelect(place) : onSetNamedPlace(name))}
-            style={styles.destination}
+            style={[styles.destination, { flexBasis: MIN_CARD_WIDTH * fontScale }]}
           >
-            <IconCircle icon={NAMED_PLACE_ICONS[name]} tone={place ? 'success' : 'neutral'} />
+            <Decoration>
+              <IconCircle icon={NAMED_PLACE_ICONS[name]} tone={place ? 'success' : 'neutral'} />
+            </Decoration>
             <View style={styles.texts}>
               <Typography weight="medium">{t(`placeFields.${name}`)}</Typography>
               <Typography variant="tag" weight="regular" color="muted">
@@ -38,7 +45,7 @@ const styles = StyleSheet.create({
   destinations: { flexDirection: 'row', flexWrap: 'wrap', gap: 8 },
   destination: {
     flexGrow: 1,
-    minWidth: '46%',
+
     maxWidth: '100%',
     flexDirection: 'row',
     alignItems: 'center',

@@ -1,5 +1,6 @@
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
+import Decoration from '../../../components/Decoration';
 import Icon from '../../../components/Icon';
 import Touchable from '../../../components/Touchable';
 import Typography from '../../../components/Typography';
@@ -7,12 +8,18 @@ import { createThemedStyles } from '../../../theme/createThemedStyles';
 import { CONTROL_HEIGHT, RADIUS } from '../../../theme/metrics';
 import { getPlaceLabel } from '../places/getPlaceLabel';
 
-export default function PlaceField({ field, place, onPress }) {
+export default function PlaceField({ field, place, onPress, style }) {
   const { t } = useTranslation();
   const styles = useStyles();
   return (
-    <Touchable testID={`${field}-field`} onPress={() => onPress(field)} style={styles.field}>
-      <Icon name="location" color={field === 'from' ? 'primaryIcon' : 'accentIcon'} />
+    <Touchable
+      testID={`${field}-field`}
+      onPress={() => onPress(field)}
+      style={[styles.field, style]}
+    >
+      <Decoration>
+        <Icon name="location" color={field === 'from' ? 'primaryIcon' : 'accentIcon'} />
+      </Decoration>
       <View style={styles.texts}>
         <Typography variant="tag" weight="regular" color="muted">
           {t(`placeFields.${field}`)}
@@ -35,8 +42,7 @@ const useStyles = createThemedStyles((colors) => ({
     flexDirection: 'row',
     alignItems: 'center',
     gap: 10,
-    paddingStart: 13,
-    paddingEnd: 56,
+    paddingHorizontal: 13,
     paddingVertical: 8,
     borderRadius: RADIUS.control,
     borderWidth: 1,

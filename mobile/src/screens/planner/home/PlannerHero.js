@@ -1,5 +1,6 @@
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
+import Decoration from '../../../components/Decoration';
 import Logo from '../../../components/Logo';
 import Typography from '../../../components/Typography';
 import { useUser } from '../../../stores/authStore';
@@ -15,7 +16,9 @@ export default function PlannerHero() {
   const firstName = useUser()?.displayName?.split(' ')[0];
   return (
     <View style={styles.hero}>
-      <Logo outlined size={46} />
+      <Decoration>
+        <Logo outlined size={46} />
+      </Decoration>
       <View style={styles.texts}>
         <Typography variant="detail" weight="medium" color="onFill">
           {firstName ? t('planner.greeting', { name: firstName }) : t('planner.welcome')}

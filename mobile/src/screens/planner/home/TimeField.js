@@ -1,6 +1,7 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
+import Decoration from '../../../components/Decoration';
 import Icon from '../../../components/Icon';
 import Row from '../../../components/Row';
 import Touchable from '../../../components/Touchable';
@@ -21,7 +22,9 @@ export default function TimeField() {
   return (
     <>
       <Touchable testID="time-field" onPress={() => setIsSheetOpen(true)} style={styles.field}>
-        <Icon name="time-outline" color="muted" />
+        <Decoration>
+          <Icon name="time-outline" color="muted" />
+        </Decoration>
         <Row wrap spread style={styles.texts}>
           <Typography weight="medium">{time ? timeModeLabel : t('time.departNow')}</Typography>
           <Typography

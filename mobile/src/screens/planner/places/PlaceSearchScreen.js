@@ -7,6 +7,7 @@ import ListRow from '../../../components/ListRow';
 import Screen from '../../../components/Screen';
 import ScreenHeader from '../../../components/ScreenHeader';
 import TextField from '../../../components/TextField';
+import Typography from '../../../components/Typography';
 import { usePermission } from '../../../hooks/usePermission';
 import { CURRENT_LOCATION } from '../../../stores/queryStore';
 import { choosePlace } from './choosePlace';
@@ -46,6 +47,7 @@ export default function PlaceSearchScreen({ navigation, route }) {
         hideLabel
         icon="search"
         label={t('placeSearch.placeholder')}
+        placeholder={t('planner.search')}
         autoCorrect={false}
         enterKeyHint="search"
         maxLength={MAX_PLACE_QUERY_LENGTH}
@@ -65,6 +67,9 @@ export default function PlaceSearchScreen({ navigation, route }) {
   }
   return (
     <Screen header={header}>
+      <Typography variant="detail" color="muted">
+        {t('placeSearch.placeholder')}
+      </Typography>
       <ListGroup>
         {isJourneyEnd && locationPermission.status !== 'denied' && (
           <ListRow

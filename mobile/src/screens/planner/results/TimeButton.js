@@ -8,7 +8,6 @@ import { useNow } from '../../../hooks/useNow';
 import { useFormatters } from '../../../i18n/useFormatters';
 import { useQueryStore } from '../../../stores/queryStore';
 import { TOUCH_TARGET } from '../../../theme/metrics';
-import { MAX_BAR_FONT_SCALE } from '../../../theme/textVariants';
 import TimeSheet from '../options/TimeSheet';
 
 /** Shows the time of the search under the title of Results, and opens the sheet that changes it. */
@@ -23,13 +22,7 @@ export default function TimeButton() {
   return (
     <>
       <Touchable onPress={() => setIsSheetOpen(true)} style={styles.button}>
-        <Typography
-          variant="detail"
-          weight="medium"
-          color="primaryText"
-          align="center"
-          maxFontSizeMultiplier={MAX_BAR_FONT_SCALE}
-        >
+        <Typography variant="detail" weight="medium" color="primaryText" align="center">
           {timeMode === 'depart' ? t('time.departAt', dayAndTime) : t('time.arriveBy', dayAndTime)}
         </Typography>
         <Icon name="chevron-down" size={14} color="primaryText" />

@@ -11,7 +11,7 @@ export default function TripEnds({ trip: { startStop, endStop, claim, startedAt,
       fromLabel={startStop.label}
       toLabel={(endStop ?? claim?.stop)?.label ?? t('swipe.notSwipedOut')}
       departAt={startedAt}
-      arriveAt={claim?.endedAt ?? endedAt}
+      arriveAt={claim ? claim.endedAt : endedAt}
     />
   );
 }

@@ -1,11 +1,9 @@
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
 
 import { useSwipeTrip } from '../../../api/swipe';
 import Button from '../../../components/Button';
-import IconCircle from '../../../components/IconCircle';
 import Notice from '../../../components/Notice';
-import Typography from '../../../components/Typography';
+import OutcomeHeadline from '../../../components/OutcomeHeadline';
 import DebtCard from '../DebtCard';
 import { TRIP_STATUS_STYLES } from '../tripStatusStyles';
 import DisputeForm from './DisputeForm';
@@ -16,12 +14,10 @@ export default function TripSummary({ trip: knownTrip, onOpen }) {
   const trip = useSwipeTrip(knownTrip);
   return (
     <>
-      <View style={styles.heading}>
-        <IconCircle size={72} {...TRIP_STATUS_STYLES[trip.status]} />
-        <Typography role="heading" aria-level={2} variant="hero" align="center">
-          {t(`swipeStatuses.${trip.status}`)}
-        </Typography>
-      </View>
+      <OutcomeHeadline
+        {...TRIP_STATUS_STYLES[trip.status]}
+        title={t(`swipeStatuses.${trip.status}`)}
+      />
       {trip.payment?.status === 'unpaid' && <DebtCard trip={trip} onOpen={onOpen} />}
       {trip.status === 'auto_closed' && trip.startStop && <DisputeForm trip={trip} />}
       {trip.status === 'disputed' && (
@@ -38,7 +34,3 @@ export default function TripSummary({ trip: knownTrip, onOpen }) {
     </>
   );
 }
-
-const styles = StyleSheet.create({
-  heading: { alignItems: 'center', gap: 12, paddingVertical: 8 },
-});

@@ -6,6 +6,7 @@ import StopDot from '../../../components/map/StopDot';
 import Row from '../../../components/Row';
 import Typography from '../../../components/Typography';
 import { useFormatters } from '../../../i18n/useFormatters';
+import { useIsLargeText } from '../../../theme/useFontScale';
 import { useTheme } from '../../../theme/useTheme';
 
 /** The start stop and, with a `quote`, the nearest stop, joined by a line. */
@@ -13,6 +14,7 @@ export default function TripStops({ trip, quote }) {
   const { t } = useTranslation();
   const { colors } = useTheme();
   const { formatTime } = useFormatters();
+  const isLargeText = useIsLargeText();
   const connector = quote && { backgroundColor: colors[quote.mode] };
   const startRow = {
     caption: t('swipe.swipedIn'),
@@ -39,15 +41,17 @@ export default function TripStops({ trip, quote }) {
             {row.marker}
             <View style={[styles.line, row.lineBelow]} />
           </View>
-          <View style={styles.texts}>
-            <Typography variant="detail" color="muted">
-              {row.caption}
+          <Row wrap={isLargeText} spread style={styles.details}>
+            <View style={styles.texts}>
+              <Typography variant="detail" color="muted">
+                {row.caption}
+              </Typography>
+              <Typography variant="label">{row.stop.label}</Typography>
+            </View>
+            <Typography tabular variant="label" color={row.timeColor} style={styles.time}>
+              {row.time}
             </Typography>
-            <Typography variant="label">{row.stop.label}</Typography>
-          </View>
-          <Typography tabular variant="label" color={row.timeColor}>
-            {row.time}
-          </Typography>
+          </Row>
         </Row>
       ))}
     </View>
@@ -57,5 +61,7 @@ export default function TripStops({ trip, quote }) {
 const styles = StyleSheet.create({
   markerColumn: { width: 20, alignItems: 'center', alignSelf: 'stretch' },
   line: { flex: 1, width: 3 },
-  texts: { flex: 1, paddingVertical: 3 },
+  details: { flex: 1, paddingVertical: 3 },
+  texts: { flexShrink: 1 },
+  time: { flexShrink: 0 },
 });

@@ -1,6 +1,7 @@
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
+import Decoration from '../../../components/Decoration';
 import IconCircle from '../../../components/IconCircle';
 import Notice from '../../../components/Notice';
 import Row from '../../../components/Row';
@@ -13,7 +14,9 @@ export default function NearestStop({ stop, distanceMeters, walkMinutes, isInRan
   return (
     <>
       <Row accessible gap={10}>
-        <IconCircle icon={stop.mode} tone={isInRange ? 'success' : 'neutral'} />
+        <Decoration>
+          <IconCircle icon={stop.mode} tone={isInRange ? 'success' : 'neutral'} />
+        </Decoration>
         <View style={styles.texts}>
           <Typography variant="detail" color="muted">
             {`${t('swipe.nearestStop')} · ${formatDistance(distanceMeters)}`}
