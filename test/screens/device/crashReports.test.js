@@ -1,5 +1,7 @@
-import * as Sentry from '@sentry/react-native';
-import { startCrashReports } from '@perron/mobile/src/device/crashReports';
+// The SDK starts an interval on import, which with real timers would keep Jest from exiting.
+jest.useFakeTimers({ advanceTimers: true });
+const Sentry = require('@sentry/react-native');
+const { startCrashReports } = require('@perron/mobile/src/device/crashReports');
 
 const NAME = 'Sanne de Vries';
 const EMAIL = 'sanne@example.org';
@@ -20,7 +22,10 @@ beforeAll(() => {
   crashReports = startCrashReports('https://key@sentry.example.invalid/1');
 });
 
-afterAll(() => Sentry.close());
+afterAll(async () => {
+  await Sentry.close();
+  jest.useRealTimers();
+});
 
 async function getSentEnvelope() {
   await Sentry.flush();

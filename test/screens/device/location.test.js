@@ -21,6 +21,17 @@ describe('location', () => {
     expect(await location.getPosition()).toEqual({ lat: 50.85, lon: 5.7 });
   });
 
+  test('getPosition never opens the location settings dialog', async () => {
+    Location.getLastKnownPositionAsync.mockResolvedValue(null);
+    Location.getCurrentPositionAsync.mockResolvedValue(FIX);
+
+    await location.getPosition();
+
+    expect(Location.getCurrentPositionAsync.mock.lastCall).toMatchObject([
+      { mayShowUserSettingsDialog: false },
+    ]);
+  });
+
   test('getPosition rejects when no fix arrives', async () => {
     Location.getLastKnownPositionAsync.mockResolvedValue(null);
     Location.getCurrentPositionAsync.mockReturnValue(new Promise(() => {}));

@@ -1,7 +1,6 @@
 import { fireEvent, render, screen } from '@testing-library/react-native';
 import Constants from 'expo-constants';
 import { Platform, View } from 'react-native';
-import { GestureHandlerRootView } from 'react-native-gesture-handler';
 import MapView, { Polyline as NativePolyline } from 'react-native-maps';
 import { Polyline as SvgPolyline } from 'react-native-svg';
 import { layOutLabels } from '@perron/mobile/src/device/map/labelLayout';
@@ -9,6 +8,7 @@ import { selectVisibleMarkers } from '@perron/mobile/src/device/map/markerVisibi
 import NativeMap from '@perron/mobile/src/device/map/NativeMap';
 import PhoneMap from '@perron/mobile/src/device/map/PhoneMap';
 import SvgMap from '@perron/mobile/src/device/map/SvgMap';
+import DeviceWrapper from '../support/DeviceWrapper';
 
 jest.mock('expo-constants', () => ({ expoConfig: { extra: {} } }));
 jest.mock('react-native-maps', () => ({
@@ -25,10 +25,23 @@ const MAP_PROPS = {
   fitPoints: [NORTH_POINT, SOUTH_POINT],
   lines: [{ id: 'route', points: [NORTH_POINT, SOUTH_POINT], color: 'blue' }],
   markers: [],
+  padding: { top: 0, bottom: 0 },
+  scrollEnabled: true,
 };
 
+const fitToCoordinates = jest.fn();
+
 function renderMap(Map, props) {
-  render(<Map {...MAP_PROPS} {...props} />, { wrapper: GestureHandlerRootView });
+  render(<Map {...MAP_PROPS} {...props} />, {
+    wrapper: DeviceWrapper,
+    createNodeMock: () => ({ fitToCoordinates }),
+  });
+}
+
+function layOutMap() {
+  fireEvent(screen.getByLabelText('Map'), 'layout', {
+    nativeEvent: { layout: { width: 300, height: 400 } },
+  });
 }
 
 test('without a map key, only iOS uses react-native-maps', () => {
@@ -47,10 +60,8 @@ test('with a map key, the route is drawn by react-native-maps', () => {
 });
 
 test('the SVG map fits the route above its bottom padding, with north up', () => {
-  renderMap(SvgMap, { padding: { bottom: 100 } });
-  fireEvent(screen.getByLabelText('Map'), 'layout', {
-    nativeEvent: { layout: { width: 300, height: 400 } },
-  });
+  renderMap(SvgMap, { padding: { top: 0, bottom: 100 } });
+  layOutMap();
 
   const coordinates = screen.UNSAFE_getByType(SvgPolyline).props.points.split(' ').map(Math.round);
   expect(coordinates).toEqual([150, 44, 150, 278]);
@@ -68,6 +79,31 @@ test.each([
   fireEvent.press(screen.getByLabelText('Dam'));
 
   expect(onPress).toHaveBeenCalledTimes(1);
+});
+
+test('the native map keeps its view after a drag when the points change', () => {
+  renderMap(NativeMap);
+  layOutMap();
+  fireEvent(screen.getByLabelText('Map'), 'mapReady');
+  fireEvent(screen.getByLabelText('Map'), 'panDrag');
+
+  screen.rerender(<NativeMap {...MAP_PROPS} fitPoints={[NORTH_POINT]} />);
+
+  expect(fitToCoordinates).toHaveBeenCalledTimes(1);
+});
+
+test('the native map labels emphasized markers, and the topmost of two at one point', () => {
+  const markers = [
+    { ...NORTH_POINT, id: 'covered' },
+    { ...NORTH_POINT, id: 'topmost' },
+    { ...SOUTH_POINT, id: 'apart' },
+  ].map((marker) => ({ ...marker, label: marker.id, emphasized: true, element: <View /> }));
+  renderMap(NativeMap, { markers });
+  layOutMap();
+
+  const labels = screen.getAllByText(/./, { includeHiddenElements: true });
+
+  expect(labels.map((label) => label.props.children)).toEqual(['topmost', 'apart']);
 });
 
 test('an optional marker is omitted only where it covers another marker', () => {

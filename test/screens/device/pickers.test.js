@@ -3,6 +3,7 @@ import { fireEvent, render, screen } from '@testing-library/react-native';
 import { Platform } from 'react-native';
 import DatePicker from '@perron/mobile/src/device/pickers/DatePicker';
 import TimePicker from '@perron/mobile/src/device/pickers/TimePicker';
+import DeviceWrapper from '../support/DeviceWrapper';
 
 jest.mock('@react-native-community/datetimepicker', () => ({
   __esModule: true,
@@ -20,7 +21,9 @@ async function openPicker(label) {
 
 test('DatePicker reports the selected day as yyyy-MM-dd', async () => {
   const onChange = jest.fn();
-  render(<DatePicker label="Date" value="2027-03-09" onChange={onChange} />);
+  render(<DatePicker label="Date" value="2027-03-09" onChange={onChange} />, {
+    wrapper: DeviceWrapper,
+  });
 
   const { onValueChange } = await openPicker('Date');
   onValueChange({}, new Date(2027, 2, 28, 12));
@@ -30,7 +33,7 @@ test('DatePicker reports the selected day as yyyy-MM-dd', async () => {
 
 test('TimePicker returns an unchanged value as the same HH:mm', async () => {
   const onChange = jest.fn();
-  render(<TimePicker label="Time" value="02:30" onChange={onChange} />);
+  render(<TimePicker label="Time" value="02:30" onChange={onChange} />, { wrapper: DeviceWrapper });
 
   const { onValueChange, value } = await openPicker('Time');
   onValueChange({}, value);

@@ -1,12 +1,14 @@
-import { fireEvent, screen, userEvent } from '@testing-library/react-native';
+import { fireEvent, screen } from '@testing-library/react-native';
 import supertest from 'supertest';
 import { JOURNEYS } from '../../memoryServer/fixedData';
+import { createSecureStore } from './fakeDevice';
+import { server } from './memoryServer';
 import { renderApp } from './renderApp';
 
 export const EMAIL = 'sam@example.org';
 
 export async function pressControl(name, role = 'button') {
-  await userEvent.press(await screen.findByRole(role, { name, disabled: false }));
+  fireEvent.press(await screen.findByRole(role, { name, disabled: false }));
 }
 
 export async function fillField(label, text) {
@@ -18,20 +20,17 @@ export function approvePayment(redirectUrl) {
 }
 
 async function buyTicket(api, journey) {
-  const { body } = await api
-    .post('/api/orders')
-    .set('Idempotency-Key', journey.id)
-    .send({
-      journeyId: journey.id,
-      includeSelf: true,
-      paymentMethod: 'card',
-      expectedTotalCents: journey.priceCents,
-    });
+  const { body } = await api.post('/api/orders').set('Idempotency-Key', journey.id).send({
+    journeyId: journey.id,
+    includeSelf: true,
+    paymentMethod: 'card',
+    expectedTotalCents: journey.priceCents,
+  });
   await approvePayment(body.redirectUrl);
 }
 
-/** Creates Sam's account on the in-memory `server`, with the child Noor as companion. */
-async function createAccount(server, { hasSavedCard = false, hasTicket = false } = {}) {
+/** Creates Sam's account on the server, with the child Noor as companion. */
+async function createAccount({ hasSavedCard, hasTicket }) {
   const { token } = server.createSession({ email: EMAIL, displayName: 'Sam' });
   const api = supertest.agent(server.url).set('Authorization', `Bearer ${token}`);
   await api.post('/api/companions').send({ name: 'Noor', birthDate: '2019-05-01' });
@@ -43,25 +42,28 @@ async function createAccount(server, { hasSavedCard = false, hasTicket = false }
   return { api, token };
 }
 
-export async function renderSignedInApp(server, accountOptions) {
-  const { api, token } = await createAccount(server, accountOptions);
-  const app = await renderApp({ apiUrl: server.url, secureItems: { authToken: token } });
+export async function renderSignedInApp({ hasSavedCard, hasTicket, ...appOptions } = {}) {
+  const { api, token } = await createAccount({ hasSavedCard, hasTicket });
+  const app = await renderApp({
+    apiUrl: server.url,
+    secureStore: createSecureStore({ authToken: token }),
+    ...appOptions,
+  });
   return { ...app, api };
 }
 
-export async function signInByCode(server, email) {
+export async function signInByCode(email) {
   await fillField('Email address', email);
   await pressControl('Send code');
   await screen.findByLabelText('Six-digit code');
   await fillField('Six-digit code', server.getMailedCode(email));
 }
 
-/** Opens Checkout for the fixed 10:00 intercity, which costs €11.00. */
-export async function openCheckout() {
-  await userEvent.press(await screen.findByTestId('to-field'));
-  await fillField(/^Station, stop/, 'Utrecht');
-  await pressControl(/^Utrecht Centraal/);
-  await pressControl('Search');
-  await pressControl(/Departs 10:00/);
-  await pressControl('Buy tickets');
+/** Starts the app at Checkout for the fixed 10:00 intercity, which costs €11.00. */
+export function renderCheckout({ journey = JOURNEYS[0], ...options } = {}) {
+  return renderSignedInApp({
+    storedState: { basket: { journey } },
+    launchNotificationData: { screen: 'Checkout' },
+    ...options,
+  });
 }

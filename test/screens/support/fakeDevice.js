@@ -27,7 +27,7 @@ function createPermissionMocks(permission) {
   };
 }
 
-function createSecureStore(initialItems) {
+export function createSecureStore(initialItems) {
   const items = new Map(Object.entries(initialItems));
   return {
     getItem: async (key) => items.get(key) ?? null,
@@ -55,7 +55,8 @@ export function createFakeDevice({
   position = AMSTERDAM_CENTRAAL,
   locationPermission = 'granted',
   notificationPermission = 'granted',
-  secureItems = {},
+  secureStore = createSecureStore({}),
+  launchNotificationData = null,
 }) {
   const state = { time: new Date(now).getTime(), isOnline, brightness: 0.2 };
   const clockJumps = createEmitter();
@@ -70,7 +71,7 @@ export function createFakeDevice({
         return networkChanges.subscribe(onChange);
       },
     },
-    secureStore: createSecureStore(secureItems),
+    secureStore,
     location: {
       ...createPermissionMocks(locationPermission),
       getPosition: createAsyncMock(position),
@@ -85,7 +86,10 @@ export function createFakeDevice({
       show: createAsyncMock(),
       schedule: createAsyncMock(),
       cancel: createAsyncMock(),
-      subscribeToOpen: createEmitter().subscribe,
+      subscribeToOpen(onOpen) {
+        if (launchNotificationData) onOpen(launchNotificationData);
+        return () => {};
+      },
     },
     backgroundUpdates: {
       start: createAsyncMock(),

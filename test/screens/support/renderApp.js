@@ -1,15 +1,13 @@
-import { setTimeout as delay } from 'node:timers/promises';
 import AsyncStorage from '@react-native-async-storage/async-storage';
 import { act, render } from '@testing-library/react-native';
 import { SafeAreaProvider } from 'react-native-safe-area-context';
 import App from '@perron/mobile/App';
 import { queryClient } from '@perron/mobile/src/api/queryClient';
 import { initializeApp } from '@perron/mobile/src/initializeApp';
+import { useAuthStore } from '@perron/mobile/src/stores/authStore';
+import { useClockStore } from '@perron/mobile/src/stores/clockStore';
 import { clearUserData } from '@perron/mobile/src/stores/userData';
 import { createFakeDevice } from './fakeDevice';
-
-// React Navigation updates its state from a 32 ms timer after the tabs mount.
-const NAVIGATION_SETTLE_MS = 50;
 
 // With a finite gcTime, every cache entry starts a timer that outlives the test.
 const { queries, mutations } = queryClient.getDefaultOptions();
@@ -19,17 +17,22 @@ queryClient.setDefaultOptions({
 });
 
 afterEach(() => {
+  useAuthStore.setState(useAuthStore.getInitialState());
+  useClockStore.setState({ serverOffsetMs: 0 });
   clearUserData();
   queryClient.clear();
 });
 
 /**
- * Renders the whole app on a fake device, and resolves once it has started. Takes the
- * options of `createFakeDevice` too. Without an `apiUrl`, the device is offline.
+ * Renders the whole app on a fake device, and resolves once it has started. `storedState` maps
+ * store names to their saved state in format version 1. Takes the options of `createFakeDevice`
+ * too. Without an `apiUrl`, the device is offline.
  */
-export async function renderApp({ language = 'en', hasOnboarded = true, ...deviceOptions } = {}) {
-  const preferences = { state: { language, hasOnboarded }, version: 1 };
-  await AsyncStorage.setItem('perron.preferences', JSON.stringify(preferences));
+export async function renderApp({ storedState, ...deviceOptions } = {}) {
+  const statesByName = { preferences: { language: 'en', hasOnboarded: true }, ...storedState };
+  for (const [name, state] of Object.entries(statesByName)) {
+    await AsyncStorage.setItem(`perron.${name}`, JSON.stringify({ state, version: 1 }));
+  }
   const { device, controls } = createFakeDevice(deviceOptions);
 
   render(
@@ -38,6 +41,5 @@ export async function renderApp({ language = 'en', hasOnboarded = true, ...devic
     </SafeAreaProvider>,
   );
   await act(() => initializeApp(device));
-  await act(() => delay(NAVIGATION_SETTLE_MS));
   return { device, controls };
 }
