@@ -17,7 +17,10 @@ export async function activateLanguage(language) {
   const tag = matchLanguage(language);
   lastRequestedTag = tag;
   // If a font fails to load, the text still renders in the system font.
-  await Promise.allSettled([loadFonts(tag)]);
+  const fontRequest = Promise.allSettled([loadFonts(tag)]);
+  // Parses the catalogue and builds the formatters while the fonts load.
+  translators.getFormatters(tag);
+  await fontRequest;
   if (tag === lastRequestedTag) await translators.changeLanguage(tag);
 }
 
