@@ -15,7 +15,7 @@ export const httpSettings = {
   PUBLIC_URL: httpUrlSchema.transform((url) => url.replace(/\/$/, '')),
   SIGNING_SECRET: z.string().min(MIN_SECRET_LENGTH),
   TRUSTED_PROXY_COUNT: z.coerce.number().int().min(0).default(0),
-  MAX_BUSY_MS: z.coerce.number().int().positive().default(500),
+  MAX_BUSY_MS: z.coerce.number().int().positive().default(1000),
   REQUESTS_PER_MINUTE: z.coerce.number().int().positive().default(1200),
   SIGN_IN_REQUESTS_PER_HOUR: z.coerce.number().int().positive().default(100),
 };

@@ -8,9 +8,6 @@ import { createOrderRequests } from './orderRequests.js';
 import { createPublicRequests } from './publicRequests.js';
 import { createSwipeRequests } from './swipeRequests.js';
 
-/** A time at which vehicles run and support is open. */
-export const ENDPOINT_START_TIME = '2027-03-09T09:00:00+01:00';
-
 const RESPONSE_TIMEOUT_MS = 10_000;
 
 function listRouteNames(router) {

@@ -1,4 +1,5 @@
 import { eq } from 'drizzle-orm';
+import { MAX_NAME_LENGTH } from '@perron/rules/accounts';
 import { ApiError } from '../../ApiError.js';
 import { users } from '../../models/users.js';
 
@@ -32,6 +33,11 @@ export async function lockUser(transaction, userId) {
     .for('no key update');
   if (!user) throw new ApiError('unauthorized');
   return user;
+}
+
+/** The name on a ticket. An inspector sees it, so the fallback is not the whole email address. */
+export function getTravellerName({ displayName, email }) {
+  return displayName ?? email.split('@')[0].slice(0, MAX_NAME_LENGTH);
 }
 
 export async function updateProfile({ database }, userId, changes) {

@@ -6,14 +6,18 @@ import { extendIfDelayed } from '../tickets/ticketExtension.js';
 
 const PAGE_SIZE = 30;
 
+function listTickets(database, orderIds) {
+  return database
+    .select()
+    .from(tickets)
+    .where(inArray(tickets.orderId, orderIds))
+    .orderBy(tickets.position);
+}
+
 /** Returns `orderRows`, each with its `tickets`. */
 export async function attachTickets({ database }, orderRows) {
   const paidOrderIds = orderRows.filter((order) => order.paidAt).map((order) => order.id);
-  const ticketRows = await database
-    .select()
-    .from(tickets)
-    .where(inArray(tickets.orderId, paidOrderIds))
-    .orderBy(tickets.position);
+  const ticketRows = paidOrderIds.length > 0 ? await listTickets(database, paidOrderIds) : [];
   return orderRows.map((order) => ({
     ...order,
     tickets: ticketRows.filter((ticket) => ticket.orderId === order.id),

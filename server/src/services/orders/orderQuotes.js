@@ -5,6 +5,7 @@ import { getTicketValidity } from '@perron/rules/tickets';
 import { priceOrder } from '@perron/rules/totals';
 import { ApiError } from '../../ApiError.js';
 import { companions } from '../../models/companions.js';
+import { getTravellerName } from '../accounts/users.js';
 import { getFareTable } from '../planning/fareTables.js';
 import { getJourney } from '../planning/journeys.js';
 
@@ -19,7 +20,7 @@ async function getCompanions(database, userId, companionIds) {
 }
 
 async function getTravellers(database, user, { includeSelf, companionIds }) {
-  const buyer = { name: user.displayName ?? user.email, birthDate: user.birthDate };
+  const buyer = { name: getTravellerName(user), birthDate: user.birthDate };
   const selectedCompanions = await getCompanions(database, user.id, companionIds);
   return includeSelf ? [buyer, ...selectedCompanions] : selectedCompanions;
 }

@@ -21,9 +21,10 @@ export function isOverdue(order, now) {
 
 async function startPayment(context, order) {
   const { database } = context;
-  const user = await findUser(database, order.userId);
-  const savedMethod =
-    order.savedMethodId && (await findSavedMethod(database, user.id, order.savedMethodId));
+  const [user, savedMethod] = await Promise.all([
+    findUser(database, order.userId),
+    order.savedMethodId && findSavedMethod(database, order.userId, order.savedMethodId),
+  ]);
   // A method can be removed at the instant that an auto-closed swipe trip selects it.
   if (order.savedMethodId && !savedMethod)
     return { status: 'declined', declineReason: 'payment_declined' };

@@ -4,6 +4,7 @@ import { orders } from '../../models/orders.js';
 import { paymentEvents } from '../../models/paymentEvents.js';
 import { paymentMethods } from '../../models/paymentMethods.js';
 import { users } from '../../models/users.js';
+import { getTravellerName } from '../accounts/users.js';
 import { toOrderColumns } from '../paymentMethods/savedMethods.js';
 
 function listOpenOrPaidOrders(transaction, trips) {
@@ -59,7 +60,7 @@ function toOrderRow(trip, { user, savedMethod }, now) {
       durationMin: differenceInMinutes(endedAt, startedAt),
       legs: [],
     },
-    travellers: [{ name: user.displayName ?? user.email, fareClass, priceCents: fareCents }],
+    travellers: [{ name: getTravellerName(user), fareClass, priceCents: fareCents }],
     totalCents: fareCents,
     createdAt: now,
   };

@@ -74,6 +74,11 @@ describe('checkout', () => {
     await postOrder(api, journey).expect(201);
   });
 
+  test('the ticket of a buyer with no name does not show their email address', async () => {
+    const { api } = await signIn({ email: 'nameless@example.org', displayName: null });
+    assert.equal((await createPaidOrder(api)).tickets[0].travellerName, 'nameless');
+  });
+
   test('a group pays by class with no fee, and an under-4 gets no ticket', async () => {
     const { api, companionIds } = await signInWithCompanions([67, 3, 7, 13]);
     const fare = journey.priceCents;
