@@ -2,7 +2,7 @@
 // one group pay `baseCost` once. Pricing and the search both take the cheapest sequence of rates.
 
 /** The group of rates that never carry over to the next ride. */
-const NO_GROUP = 0;
+export const NO_GROUP = 0;
 /** Bus, tram and metro of every operator. */
 export const LOCAL_GROUP = 1;
 export const FIRST_RAIL_GROUP = 2;

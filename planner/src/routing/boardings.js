@@ -6,30 +6,24 @@ import { findFirstRun, getBoardTime, getCallPosition, NO_RUN } from './network/r
 
 const NO_RULES = [];
 
-/** Tells whether the traveller may use `pattern` and it can have a run from `start` to `end`. */
-export function isPatternUsable({ network, usablePatterns }, pattern, start, end) {
-  return (
-    network.patternEndTimes[pattern] >= start &&
-    network.patternStartTimes[pattern] <= end &&
-    usablePatterns[pattern] === 1
-  );
-}
-
 /** Returns the calls at `stop` where the traveller might board from `start` to `end`. */
-export function listBoardCalls(space, stop, start, end) {
-  const { boardCallsByStop, boardAccess, callLines, callStarts, lineStarts } = space.network;
+export function listBoardCalls({ network, minAccess, patternsByLine }, stop, start, end) {
+  const { boardCallsByStop, callStarts, lineStarts, patternStartTimes, patternEndTimes } = network;
+  const { starts, calls: lineCalls, lines } = boardCallsByStop;
   const calls = [];
-  for (
-    let index = boardCallsByStop.starts[stop];
-    index < boardCallsByStop.starts[stop + 1];
-    index++
-  ) {
-    const lineCall = boardCallsByStop.values[index];
-    if (boardAccess[lineCall] < space.minAccess) continue;
-    const line = callLines[lineCall];
-    const position = lineCall - callStarts[lineStarts[line]];
-    for (let pattern = lineStarts[line]; pattern < lineStarts[line + 1]; pattern++) {
-      if (isPatternUsable(space, pattern, start, end)) calls.push(callStarts[pattern] + position);
+  for (let entry = starts[stop]; entry < starts[stop + 1]; entry++) {
+    if (network.boardAccess[lineCalls[entry]] < minAccess) continue;
+    const line = lines[entry];
+    const position = lineCalls[entry] - callStarts[lineStarts[line]];
+    for (
+      let index = patternsByLine.starts[line];
+      index < patternsByLine.starts[line + 1];
+      index++
+    ) {
+      const pattern = patternsByLine.patterns[index];
+      if (patternEndTimes[pattern] >= start && patternStartTimes[pattern] <= end) {
+        calls.push(callStarts[pattern] + position);
+      }
     }
   }
   return calls;

@@ -55,6 +55,27 @@ function markUsablePatterns({ timetable, network, traveller, usablePatterns, usa
   }
 }
 
+/** Groups by line the usable patterns that can have a run under way from `start` to `end`. */
+function groupPatternsByLine({ network, usablePatterns }, start, end) {
+  const { lineCount, lineStarts, patternStartTimes, patternEndTimes } = network;
+  const starts = new Int32Array(lineCount + 1);
+  const patterns = new Int32Array(network.patternCount);
+  let patternCount = 0;
+  for (let line = 0; line < lineCount; line++) {
+    for (let pattern = lineStarts[line]; pattern < lineStarts[line + 1]; pattern++) {
+      const isInPeriod = patternEndTimes[pattern] >= start && patternStartTimes[pattern] <= end;
+      if (isInPeriod && usablePatterns[pattern]) patterns[patternCount++] = pattern;
+    }
+    starts[line + 1] = patternCount;
+  }
+  return { starts, patterns };
+}
+
+/** Returns `space` with the `patternsByLine` that a scan from `start` to `end` can board. */
+export function limitToPeriod(space, start, end) {
+  return { ...space, patternsByLine: groupPatternsByLine(space, start, end) };
+}
+
 export function createSearchSpace(engine, { origin, destination, traveller, time, timeMode }) {
   const { timetable, liveOverlay } = engine;
   const network = getNetwork(timetable, liveOverlay, getDayIndexAt(timetable.feed, time), timeMode);
@@ -73,6 +94,7 @@ export function createSearchSpace(engine, { origin, destination, traveller, time
     minAccess: traveller.wheelchair ? STEP_FREE : OPEN,
     usablePatterns: new Uint8Array(network.patternCount),
     usableLines: new Uint8Array(network.lineCount),
+    patternsByLine: null,
     changeSecondsOut,
     minChangeSecondsIn,
   };

@@ -37,8 +37,7 @@ function scanFootpaths(pass) {
   const { improvedSlots, markedStops, afterAlighting, minChangeSecondsIn } = pass;
   const { stopCount } = pass.network;
   const { starts, stops } = pass.network.edgesIn;
-  while (improvedSlots.size > 0) {
-    const slot = improvedSlots.pop();
+  for (const slot of improvedSlots.takeAll()) {
     const stop = slot % stopCount;
     const boardingBound = pass.beforeBoarding[slot];
     for (let edge = starts[stop]; edge < starts[stop + 1]; edge++) {

@@ -2,6 +2,9 @@ import { IndexSet } from '../IndexSet.js';
 import { MAX_RIDE_COUNT, UNREACHED } from '../limits.js';
 import { getScratchArray } from '../scratchArrays.js';
 
+// Further rounds would visit most of a national network, and prune only a few lines near the target.
+const ROUND_COUNT = 3;
+
 function rideLine(search, boardCall, rideCount) {
   const { firstBoardCalls, ridesBeforeLines, alightStops } = search;
   const { callLines, callStops, callStarts, lineStarts, nextLines } = search.network;
@@ -17,51 +20,49 @@ function rideLine(search, boardCall, rideCount) {
   }
 }
 
-/** Boards at the stops that were added to `boardStops` from `firstMember` on. */
-function boardLines(search, firstMember, rideCount) {
+function boardLines(search, rideCount) {
   const { boardStops, firstBoardCalls, network } = search;
-  const { starts, values: calls } = network.boardCallsByStop;
-  for (let member = firstMember; member < boardStops.size; member++) {
-    const stop = boardStops.members[member];
-    search.ridesBeforeStops[stop] = rideCount;
+  const { starts, calls, lines } = network.boardCallsByStop;
+  for (const stop of boardStops.takeAll()) {
     for (let index = starts[stop]; index < starts[stop + 1]; index++) {
-      const call = calls[index];
-      if (call < firstBoardCalls[network.callLines[call]]) rideLine(search, call, rideCount);
+      if (calls[index] < firstBoardCalls[lines[index]]) rideLine(search, calls[index], rideCount);
     }
   }
 }
 
-/** Changes at the stops that were added to `alightStops` from `firstMember` on. */
-function followFootpaths({ network, alightStops, boardStops }, firstMember) {
-  const { starts, stops } = network.edgesOut;
-  for (let member = firstMember; member < alightStops.size; member++) {
-    const stop = alightStops.members[member];
-    for (let edge = starts[stop]; edge < starts[stop + 1]; edge++) boardStops.add(stops[edge]);
+function reachStop({ ridesBeforeStops, boardStops }, stop, rideCount) {
+  if (rideCount >= ridesBeforeStops[stop]) return;
+  ridesBeforeStops[stop] = rideCount;
+  boardStops.add(stop);
+}
+
+function followFootpaths(search, rideCount) {
+  const { starts, stops } = search.network.edgesOut;
+  for (const stop of search.alightStops.takeAll()) {
+    for (let edge = starts[stop]; edge < starts[stop + 1]; edge++) {
+      reachStop(search, stops[edge], rideCount);
+    }
   }
 }
 
 /**
- * Returns the fewest rides that precede boarding each line and at each stop, ignoring the clock.
- * What the traveller cannot reach gets MAX_RIDE_COUNT. It is a breadth-first search.
+ * Returns a lower bound on the rides that precede boarding each line and at each stop. It is a
+ * breadth-first search that ignores the clock.
  */
 export function computeReach({ network, usableLines, sourceWalks }) {
   const search = {
     network,
     usableLines,
-    ridesBeforeStops: new Uint8Array(network.stopCount).fill(MAX_RIDE_COUNT),
-    ridesBeforeLines: new Uint8Array(network.lineCount).fill(MAX_RIDE_COUNT),
+    ridesBeforeStops: new Uint8Array(network.stopCount).fill(ROUND_COUNT + 1),
+    ridesBeforeLines: usableLines.map((isUsable) => (isUsable ? ROUND_COUNT : MAX_RIDE_COUNT)),
     firstBoardCalls: getScratchArray('firstBoardCalls', Int32Array, network.lineCount, UNREACHED),
     boardStops: new IndexSet('boardStops', network.stopCount),
     alightStops: new IndexSet('alightStops', network.stopCount),
   };
-  for (const stop of sourceWalks.keys()) search.boardStops.add(stop);
-
-  let boardedCount = 0;
-  for (let rideCount = 0; rideCount < MAX_RIDE_COUNT; rideCount++) {
-    const alightedCount = search.alightStops.size;
-    boardLines(search, boardedCount, rideCount);
-    boardedCount = search.boardStops.size;
-    followFootpaths(search, alightedCount);
+  for (const stop of sourceWalks.keys()) reachStop(search, stop, 0);
+  for (let rideCount = 0; rideCount < ROUND_COUNT; rideCount++) {
+    boardLines(search, rideCount);
+    followFootpaths(search, rideCount + 1);
   }
   return { ridesBeforeLines: search.ridesBeforeLines, ridesBeforeStops: search.ridesBeforeStops };
 }

@@ -59,13 +59,11 @@ function scanPreviousLines(pass, nextLine, nextRate, cost) {
 /** Notes for each line its last call at a marked stop, and clears the marks. */
 function markLines(pass) {
   const { network, markedStops, lastMarkedCalls } = pass;
-  const { starts, values: calls } = network.alightCallsByStop;
-  while (markedStops.size > 0) {
-    const stop = markedStops.pop();
+  const { starts, calls, lines } = network.alightCallsByStop;
+  for (const stop of markedStops.takeAll()) {
     for (let index = starts[stop]; index < starts[stop + 1]; index++) {
-      const call = calls[index];
-      const line = network.callLines[call];
-      if (call > lastMarkedCalls[line]) lastMarkedCalls[line] = call;
+      const line = lines[index];
+      lastMarkedCalls[line] = Math.max(lastMarkedCalls[line], calls[index]);
     }
   }
 }

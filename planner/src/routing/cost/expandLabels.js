@@ -1,4 +1,9 @@
-import { getBoardingCost, LOCAL_GROUP, LOCAL_TRANSFER_WINDOW_SECONDS } from '../../fares/rates.js';
+import {
+  getBoardingCost,
+  LOCAL_GROUP,
+  LOCAL_TRANSFER_WINDOW_SECONDS,
+  NO_GROUP,
+} from '../../fares/rates.js';
 import {
   getEdgeChangeSeconds,
   listBoardCalls,
@@ -31,9 +36,19 @@ export function boardFirstRun(search, { call, run, departure }) {
   }
 }
 
+/** Tells whether every journey that boards at `stop` at `rate` after `previous` costs too much. */
+function exceedsMaxCost({ network, costBounds, maxCost }, previous, stop, rate) {
+  if (rate.group === NO_GROUP) return false;
+  // The bound includes the supplement.
+  const baseCost = getBoardingCost(rate, previous.rate, false) - rate.supplement;
+  const remainingCost = costBounds.boarding.bySlot[rate.group * network.stopCount + stop];
+  return previous.cost + baseCost + remainingCost > maxCost;
+}
+
 function boardPattern(search, previous, call, readyTime, latestTime) {
   const { network, hasLocalWindow } = search;
   for (const rate of getPatternRates(search, network.callPatterns[call])) {
+    if (exceedsMaxCost(search, previous, network.callStops[call], rate)) continue;
     // A later bus can be cheaper than the first: it shortens the wait before the ride after it.
     const maxRunCount = hasLocalWindow && rate.group === LOCAL_GROUP ? Infinity : 1;
     for (const run of listRunsBetween(network, call, readyTime, latestTime, maxRunCount)) {

@@ -11,8 +11,11 @@ export function getCallEnd(network, call) {
   };
 }
 
-/** Lists each stop's calls that are open under `access`. A line's first pattern stands for it. */
-function groupCallsByStop(stopCount, { lineStarts, callStarts, callStops }, access) {
+/**
+ * Lists each stop's `calls` that are open under `access`, and their `lines`. A line's first pattern
+ * stands for it.
+ */
+function groupCallsByStop(stopCount, { lineStarts, callStarts, callStops, callLines }, access) {
   // A counting sort as in `groupByKey`, written out because every live update repeats it.
   const calls = new Int32Array(callStops.length);
   const starts = new Int32Array(stopCount + 1);
@@ -25,9 +28,12 @@ function groupCallsByStop(stopCount, { lineStarts, callStarts, callStops }, acce
     }
   }
   for (let stop = 1; stop <= stopCount; stop++) starts[stop] += starts[stop - 1];
-  const groups = { starts, values: new Int32Array(callCount) };
+  const groups = { starts, calls: new Int32Array(callCount), lines: new Int32Array(callCount) };
   for (let index = callCount - 1; index >= 0; index--) {
-    groups.values[--starts[callStops[calls[index]]]] = calls[index];
+    const call = calls[index];
+    const entry = --starts[callStops[call]];
+    groups.calls[entry] = call;
+    groups.lines[entry] = callLines[call];
   }
   return groups;
 }

@@ -47,12 +47,15 @@ export function findFirstRun(network, call, time) {
   return run < endRun ? run : NO_RUN;
 }
 
-/** Like `findFirstRun`, but steps from `hintRun`, and returns the pattern's end for no run. */
-export function seekFirstRun(network, pattern, position, time, hintRun) {
-  const firstRun = network.runStarts[pattern];
-  const endRun = network.runStarts[pattern + 1];
+/**
+ * Returns the first run before `endRun` that leaves `call` at or after `time`, else `endRun`. It
+ * steps from `hintRun`, unless that is NO_RUN.
+ */
+export function seekFirstRun(network, call, time, hintRun, endRun) {
+  const firstRun = network.runStarts[network.callPatterns[call]];
+  const position = getCallPosition(network, call);
   if (hintRun === NO_RUN) return bisectRuns(network, firstRun, endRun, position, time);
-  let run = hintRun;
+  let run = Math.min(hintRun, endRun);
   while (run > firstRun && getBoardTime(network, run - 1, position) >= time) run--;
   while (run < endRun && getBoardTime(network, run, position) < time) run++;
   return run;

@@ -1,7 +1,9 @@
 // RAPTOR (Delling, Pajor and Werneck): round k finds the earliest arrivals with k rides.
 import { listFirstBoardings } from '../boardings.js';
+import { getRideOffset } from '../bounds/lowerBounds.js';
 import { MAX_RIDE_COUNT, UNREACHED } from '../limits.js';
 import { getBoardTime, getCallPosition } from '../network/runTimes.js';
+import { limitToPeriod } from '../searchSpace.js';
 import { scanChanges } from './scanChanges.js';
 import { rideRun, scanRides } from './scanRides.js';
 import { createScan, lowerTimes } from './scanState.js';
@@ -55,28 +57,68 @@ function runRounds(scan, firstBoardings, latestArrival) {
   return paths;
 }
 
+function getMinRideCount({ network, sourceWalks }, timeBounds) {
+  const stops = [...sourceWalks.keys()];
+  for (let rideCount = 1; rideCount < MAX_RIDE_COUNT; rideCount++) {
+    const rideOffset = getRideOffset(network, MAX_RIDE_COUNT - rideCount + 1);
+    const reachesTarget = (stop) => timeBounds.boarding.byRide[rideOffset + stop] < Infinity;
+    if (stops.some(reachesTarget)) return rideCount;
+  }
+  return MAX_RIDE_COUNT;
+}
+
+/** Returns the paths of at most `maxRideCount` rides that improve on `knownPaths`. */
+function scanDepartures(scan, departures, maxRideCount, knownPaths) {
+  lowerTimes(scan.arrivalLimits, 0, maxRideCount + 1, -UNREACHED);
+  return departures.flatMap(({ time, boardings, latestArrival }) => {
+    for (const { departure, rideCount, arrival } of knownPaths) {
+      if (departure >= time) lowerTimes(scan.arrivalLimits, 0, rideCount, arrival);
+    }
+    return runRounds(scan, boardings, latestArrival);
+  });
+}
+
+/**
+ * Scans `departures`, each `{ time, boardings, latestArrival }`, from last to first. A scan with few
+ * rides comes first: `timeBounds` confine it to few stops, and its arrivals prune the full scan.
+ */
+function findPaths(space, departures, timeBounds) {
+  if (departures.length === 0) return [];
+  const fewRideCount = timeBounds ? getMinRideCount(space, timeBounds) + 1 : MAX_RIDE_COUNT;
+  const paths = [];
+  for (const maxRideCount of new Set([Math.min(fewRideCount, MAX_RIDE_COUNT), MAX_RIDE_COUNT])) {
+    paths.push(...scanDepartures(createScan(space, timeBounds), departures, maxRideCount, paths));
+  }
+  return paths;
+}
+
 /** Returns the earliest arrival per ride count among departures in `window`, the earliest last. */
-export function findEarliestArrivals(space, window, { timeBounds, latestArrival }) {
-  const firstBoardings = listFirstBoardings(space, window, 1);
-  return runRounds(createScan(space, timeBounds), firstBoardings, latestArrival);
+export function findEarliestArrivals(fullSpace, window, { timeBounds, latestArrival }) {
+  const space = limitToPeriod(fullSpace, window.start, latestArrival);
+  const boardings = listFirstBoardings(space, window, 1);
+  return findPaths(space, [{ time: window.start, boardings, latestArrival }], timeBounds);
 }
 
 /**
  * Returns every path in `window` that is Pareto-optimal in departure, arrival and ride count.
  * Departures run from last to first on one scan, so each explores only what it improves.
  */
-export function findPathsInRange(space, window, options) {
+export function findPathsInRange(fullSpace, window, options) {
   const { timeBounds, maxDuration, latestArrival = UNREACHED } = options;
+  const periodEnd = Math.min(latestArrival, window.end + maxDuration);
+  const space = limitToPeriod(fullSpace, window.start, periodEnd);
   const boardingsByDeparture = new Map();
   for (const boarding of listFirstBoardings(space, window)) {
     const boardings = boardingsByDeparture.get(boarding.departure);
     if (boardings) boardings.push(boarding);
     else boardingsByDeparture.set(boarding.departure, [boarding]);
   }
-  const scan = createScan(space, timeBounds);
-  return [...boardingsByDeparture]
+  const departures = [...boardingsByDeparture]
     .sort(([first], [second]) => second - first)
-    .flatMap(([departure, boardings]) =>
-      runRounds(scan, boardings, Math.min(latestArrival, departure + maxDuration)),
-    );
+    .map(([time, boardings]) => ({
+      time,
+      boardings,
+      latestArrival: Math.min(latestArrival, time + maxDuration),
+    }));
+  return findPaths(space, departures, timeBounds);
 }

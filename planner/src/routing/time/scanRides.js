@@ -54,10 +54,21 @@ function rideSection(scan, previous, run, boardCall, lastCall, staySeated) {
   }
 }
 
+/** Returns the first run of `pattern` that a previous ride dominates from `call` on. */
+function getFirstDominatedRun(scan, pattern, call) {
+  const isRidden = scan.riddenRounds[pattern] <= scan.round && scan.riddenCalls[pattern] <= call;
+  return isRidden ? scan.riddenRuns[pattern] : scan.network.runStarts[pattern + 1];
+}
+
 /** Rides `run` from `boardCall` to its end, and on into the trips that its vehicle continues as. */
 export function rideRun(scan, previous, run, boardCall, staySeated) {
   const { callStarts, callPatterns, nextPatterns } = scan.network;
   const pattern = callPatterns[boardCall];
+  if (run >= getFirstDominatedRun(scan, pattern, boardCall)) return;
+  scan.riddenRounds[pattern] = scan.round;
+  scan.riddenRuns[pattern] = run;
+  scan.riddenCalls[pattern] = boardCall;
+
   rideSection(scan, previous, run, boardCall, callStarts[pattern + 1] - 1, staySeated);
   if (nextPatterns.starts[pattern] < nextPatterns.starts[pattern + 1]) {
     rideContinuations(scan, previous, run, boardCall, staySeated);
@@ -78,16 +89,11 @@ function scanPattern(scan, pattern, startCall) {
   for (let call = startCall; call < lastCall; call++) {
     const stop = callStops[call];
     if (readyTimes[stop] === UNREACHED || boardAccess[call] < scan.space.minAccess) continue;
-    const firstRun = seekFirstRun(
-      network,
-      pattern,
-      call - firstCall,
-      readyTimes[stop],
-      runHints[pattern],
-    );
+    const runLimit = Math.min(run, getFirstDominatedRun(scan, pattern, call));
+    const firstRun = seekFirstRun(network, call, readyTimes[stop], runHints[pattern], runLimit);
     runHints[pattern] = firstRun;
-    if (firstRun >= run || getBoardTime(network, firstRun, call - firstCall) >= readyLimits[stop])
-      continue;
+    if (firstRun === runLimit) continue;
+    if (getBoardTime(network, firstRun, call - firstCall) >= readyLimits[stop]) continue;
 
     if (run < endRun) rideSection(scan, previous, run, boardCall, call, false);
     run = firstRun;
@@ -99,13 +105,14 @@ function scanPattern(scan, pattern, startCall) {
 
 function scanLine(scan, line) {
   const { lineStarts, callStarts, patternStartTimes, patternEndTimes } = scan.network;
-  const { usablePatterns } = scan.space;
+  const { starts, patterns } = scan.space.patternsByLine;
   const position = scan.firstReadyCalls[line] - callStarts[lineStarts[line]];
   const readyTime = scan.lineReadyTimes[line];
   const readyLimit = scan.lineReadyLimits[line];
-  for (let pattern = lineStarts[line]; pattern < lineStarts[line + 1]; pattern++) {
+  for (let index = starts[line]; index < starts[line + 1]; index++) {
+    const pattern = patterns[index];
     if (patternEndTimes[pattern] < readyTime || patternStartTimes[pattern] >= readyLimit) continue;
-    if (usablePatterns[pattern]) scanPattern(scan, pattern, callStarts[pattern] + position);
+    scanPattern(scan, pattern, callStarts[pattern] + position);
   }
   scan.firstReadyCalls[line] = UNREACHED;
   scan.lineReadyTimes[line] = UNREACHED;
@@ -115,20 +122,19 @@ function scanLine(scan, line) {
 /** Returns the lines through the ready stops, and notes where and when each can be boarded. */
 function collectLines(scan) {
   const { network, readyStops, readyTimes, readyLimits } = scan;
-  const { firstReadyCalls, lineReadyTimes, lineReadyLimits } = scan;
-  const { starts, values: calls } = network.boardCallsByStop;
-  const lines = [];
+  const { readyLines, firstReadyCalls, lineReadyTimes, lineReadyLimits } = scan;
+  const { starts, calls, lines } = network.boardCallsByStop;
   for (const stop of readyStops) {
     for (let index = starts[stop]; index < starts[stop + 1]; index++) {
       const call = calls[index];
-      const line = network.callLines[call];
-      if (firstReadyCalls[line] === UNREACHED) lines.push(line);
+      const line = lines[index];
+      readyLines.add(line);
       if (call < firstReadyCalls[line]) firstReadyCalls[line] = call;
       if (readyTimes[stop] < lineReadyTimes[line]) lineReadyTimes[line] = readyTimes[stop];
       if (readyLimits[stop] > lineReadyLimits[line]) lineReadyLimits[line] = readyLimits[stop];
     }
   }
-  return lines;
+  return readyLines.takeAll();
 }
 
 export function scanRides(scan) {

@@ -1,6 +1,7 @@
 // A ride is `{ previous, run, boardCall, alightCall, arrival, staySeated }`, linked back to the
 // first ride. A path is `{ lastRide, departure, arrival, rideCount }`, from door to door.
 import { getRideOffset } from '../bounds/lowerBounds.js';
+import { IndexSet } from '../IndexSet.js';
 import { MAX_RIDE_COUNT, RIDE_SLOTS, UNREACHED } from '../limits.js';
 import { NO_RUN } from '../network/runTimes.js';
 import { getScratchArray } from '../scratchArrays.js';
@@ -21,6 +22,10 @@ export function createScan(space, timeBounds) {
     bestReadyTimes: createTimes('bestReadyTimes', stopCount * RIDE_SLOTS),
     // By pattern: the run that was last looked up. The next look-up is rarely far from it.
     runHints: getScratchArray('runHints', Int32Array, patternCount, NO_RUN),
+    // By pattern: the round, run and boarding call of the last ride to its end.
+    riddenRounds: createTimes('riddenRounds', patternCount),
+    riddenRuns: getScratchArray('riddenRuns', Int32Array, patternCount),
+    riddenCalls: getScratchArray('riddenCalls', Int32Array, patternCount),
     // By pattern: the fewest rides with which a traveller stayed seated into it.
     seatedRounds: createTimes('seatedRounds', patternCount),
     // The rides of this round that improved a stop, and each stop's index among them.
@@ -35,6 +40,7 @@ export function createScan(space, timeBounds) {
     readyLimits: getScratchArray('readyLimits', Int32Array, stopCount),
     readyRideIndices: getScratchArray('readyRideIndices', Int32Array, stopCount),
     ruledBoardings: [],
+    readyLines: new IndexSet('readyLines', lineCount),
     // By line: the first call at which this round can board it, from when and until when.
     firstReadyCalls: createTimes('firstReadyCalls', lineCount),
     lineReadyTimes: createTimes('lineReadyTimes', lineCount),

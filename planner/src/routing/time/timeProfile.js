@@ -1,6 +1,5 @@
 import { findLowerBound } from '../../collections/binarySearch.js';
 import { createRate } from '../../fares/rates.js';
-import { isPatternUsable } from '../boardings.js';
 import { computeReach } from '../bounds/reach.js';
 import { computeLowerBounds } from '../bounds/lowerBounds.js';
 import {
@@ -13,15 +12,14 @@ import {
   WINDOW_SECONDS,
 } from '../limits.js';
 import { getAlightTime, getBoardTime } from '../network/runTimes.js';
+import { limitToPeriod } from '../searchSpace.js';
 import { findEarliestArrivals, findPathsInRange } from './raptor.js';
 
 const LIKELY_JOURNEY_SECONDS = 4 * 3600;
 // For the time bounds, a call's "distance" is its least running time, and a unit costs one second.
 const TIME_RATES = [createRate({ costPerMeter: 1 })];
 
-function hasRunInPeriod(space, pattern, start, end) {
-  if (!isPatternUsable(space, pattern, start, end)) return false;
-  const { network } = space;
+function hasRunInPeriod(network, pattern, start, end) {
   const lastPosition = network.callStarts[pattern + 1] - network.callStarts[pattern] - 1;
   const endRun = network.runStarts[pattern + 1];
   const endsBeforeStart = (run) => getAlightTime(network, run, lastPosition) < start;
@@ -30,11 +28,11 @@ function hasRunInPeriod(space, pattern, start, end) {
 }
 
 /** Marks the lines with no run under way from `start` to `end` as out of reach. */
-function excludeIdleLines(space, reach, start, end) {
-  const { lineStarts } = space.network;
+function excludeIdleLines({ network, patternsByLine }, reach, start, end) {
+  const { starts, patterns } = patternsByLine;
   const ridesBeforeLines = reach.ridesBeforeLines.map((rideCount, line) => {
-    for (let pattern = lineStarts[line]; pattern < lineStarts[line + 1]; pattern++) {
-      if (hasRunInPeriod(space, pattern, start, end)) return rideCount;
+    for (let index = starts[line]; index < starts[line + 1]; index++) {
+      if (hasRunInPeriod(network, patterns[index], start, end)) return rideCount;
     }
     return MAX_RIDE_COUNT;
   });
@@ -127,12 +125,14 @@ export function findTimeProfile(space) {
   const afterWindow = { start: window.end + 1, end: latestArrival };
   const nextPaths = findEarliestArrivals(space, afterWindow, { timeBounds, latestArrival });
   const maxDuration = getMaxDurationOf(paths);
+  const corridorEnd = window.end + maxDuration;
+  const corridorSpace = limitToPeriod(space, window.start, corridorEnd);
   const corridor = {
-    space,
+    space: corridorSpace,
     window,
     maxDuration,
     timeBounds,
-    reach: excludeIdleLines(space, reach, window.start, window.end + maxDuration),
+    reach: excludeIdleLines(corridorSpace, reach, window.start, corridorEnd),
   };
   return { paths, nextPaths, corridor };
 }
