@@ -83,6 +83,10 @@ export default defineConfig([
           selector: 'Property[key.name=/^(margin|padding|border)(Top|Bottom)?(Left|Right)/]',
           message: 'Use the Start or End style property, so that right-to-left layouts mirror.',
         },
+        {
+          selector: 'JSXText[value=/^ +$/], JSXExpressionContainer > Literal[value=" "]',
+          message: 'A space between JSX children is a text node, which a View cannot render.',
+        },
       ],
     },
   },

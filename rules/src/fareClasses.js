@@ -1,7 +1,6 @@
 import { getDutchDate } from './dutchTime.js';
 
 /** The classes that get a ticket. */
-export const FARE_CLASSES = ['adult', 'child4to11', 'senior65'];
 
 /** Travels free, with no ticket. */
 export const FREE_FARE_CLASS = 'under4';

@@ -16,7 +16,7 @@ const MAX_WALK_METERS = 5000;
 const WALK_METERS_PER_SECOND = 1.33;
 const WHEELCHAIR_METERS_PER_SECOND = 1;
 
-export function getWalkSeconds(meters, wheelchair = false) {
+function getWalkSeconds(meters, wheelchair = false) {
   return Math.round(meters / (wheelchair ? WHEELCHAIR_METERS_PER_SECOND : WALK_METERS_PER_SECOND));
 }
 
