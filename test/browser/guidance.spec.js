@@ -171,3 +171,29 @@ test('ending the trip cancels its notifications and background updates', async (
     .toMatchObject({ isBackgroundActive: false, scheduledNotifications: [] });
   await expect(page.getByRole('button', { name: /^Live trip/ })).toBeHidden();
 });
+
+test('with notifications denied, the alert also shows above the ticket', async ({
+  page,
+  openApp,
+  server,
+}) => {
+  const { token, api } = await server.signIn();
+  await openApp({ token, notificationPermission: 'denied' });
+  await buyTickets(api, await startGuidance(page, DIRECT_TRIP));
+  await page.reload();
+  await page.getByRole('button', { name: /Valid until/ }).click();
+
+  await sendVehicleCommands(page, 'Advance a stop', 'Advance a stop');
+
+  await expect(page.getByRole('button', { name: GET_OFF_TITLE })).toBeVisible();
+  await expect(page.getByRole('img', { name: 'QR code' })).toBeInViewport({ ratio: 1 });
+});
+
+test('the banner to get off names the walk that follows', async ({ page, openApp }) => {
+  await openApp();
+  const [, bus] = getRides(await startGuidance(page, TRIP_WITH_TRANSFER));
+
+  await sendVehicleCommands(page, 'Advance a stop', 'Advance a stop');
+
+  await expect(getBanner(page, GET_OFF_TITLE)).toContainText(`Then walk 3 min to Bus ${bus.line}`);
+});

@@ -128,3 +128,30 @@ test.describe('on a phone in the Shanghai time zone', () => {
     await expect(page.getByRole('button', { name: /arrives 09:[45]/ }).first()).toBeVisible();
   });
 });
+
+test('the header of Results changes the time of the search', async ({ page, openApp }) => {
+  await openApp();
+  await planJourney(page, { to: 'Haarlem' });
+
+  await page.getByRole('button', { name: /^Today, depart/ }).click();
+  await page.getByLabel('Time', { exact: true }).fill('15:00');
+  await page.getByRole('button', { name: 'Done' }).click();
+
+  await expect(page.getByTestId('journey-card').first()).toHaveAccessibleName(/^Departs 15:/);
+});
+
+test('a journey that has departed can be followed but not bought', async ({
+  page,
+  openApp,
+  phone,
+}) => {
+  await openApp();
+  await planJourney(page, { to: 'Maastricht' });
+  await page.getByTestId('journey-card').first().click();
+
+  await phone.changeClock({ advanceMinutes: 90 });
+
+  await expect(page.getByText('This journey has already left.')).toBeVisible();
+  await expect(page.getByRole('button', { name: 'Start guidance' })).toBeVisible();
+  await expect(page.getByRole('button', { name: 'Buy tickets' })).toBeHidden();
+});

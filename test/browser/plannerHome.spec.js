@@ -73,3 +73,17 @@ test('a search that takes over 10 seconds offers a retry', async ({ page, openAp
 
   await expect(page.getByTestId('journey-card').first()).toBeVisible();
 });
+
+test('after "Not now" in onboarding, Nearby stops asks for the location', async ({
+  page,
+  openApp,
+}) => {
+  await openApp({ isOnboarded: false });
+  await page.getByRole('button', { name: 'Continue' }).click();
+  await page.getByRole('button', { name: 'Not now' }).click();
+  await page.getByRole('button', { name: 'Not now' }).click();
+
+  await page.getByRole('button', { name: 'Nearby stops' }).click();
+
+  await expect(page.getByRole('heading', { name: 'Within 1 km' })).toBeVisible();
+});

@@ -41,7 +41,7 @@ export default function Button({
       {...touchableProps}
     >
       {loading && <ActivityIndicator aria-hidden color={colors[foreground]} />}
-      <Decoration>
+      <Decoration omitWhenNarrow={!small}>
         {icon && !loading && <Icon name={icon} size={small ? 16 : 20} color={foreground} />}
       </Decoration>
       <Typography variant={small ? 'label' : 'header'} color={foreground} align="center">

@@ -1,6 +1,11 @@
+import { useWindowDimensions } from 'react-native';
 import { useIsLargeText } from '../theme/useFontScale';
 
-/** Wraps a picture beside a text, and omits it when large text needs the whole width. */
-export default function Decoration({ children }) {
-  return useIsLargeText() ? null : children;
+const MIN_REGULAR_SCREEN_WIDTH = 360;
+
+/** Wraps a picture beside a text. It is omitted with large text, or if `omitWhenNarrow` applies. */
+export default function Decoration({ omitWhenNarrow = false, children }) {
+  const isLargeText = useIsLargeText();
+  const isNarrow = useWindowDimensions().width < MIN_REGULAR_SCREEN_WIDTH;
+  return isLargeText || (omitWhenNarrow && isNarrow) ? null : children;
 }

@@ -11,6 +11,7 @@ export default function IconCircle({
   background = TONES[tone].background,
   foreground = TONES[tone].foreground,
   size = 36,
+  iconSize = size / 2,
 }) {
   const { colors } = useTheme();
 
@@ -18,7 +19,7 @@ export default function IconCircle({
     <View
       style={[styles.circle, { width: size, height: size, backgroundColor: colors[background] }]}
     >
-      <Icon name={icon} size={size / 2} color={foreground} />
+      <Icon name={icon} size={iconSize} color={foreground} />
     </View>
   );
 }

@@ -44,7 +44,8 @@ export default function ListRow({
           )}
           {isLargeText && trailing && <Row>{trailing}</Row>}
         </View>
-        {!isLargeText && trailing} {hasChevron && <Icon name={chevron} size={18} color="outline" />}
+        {!isLargeText && trailing}
+        {hasChevron && <Icon name={chevron} size={18} color="outline" />}
       </Container>
       {action && <View style={styles.action}>{action}</View>}
     </View>

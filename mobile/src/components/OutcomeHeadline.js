@@ -21,7 +21,13 @@ export default function OutcomeHeadline({ tone, icon, loading = false, title, me
         {loading ? (
           <ActivityIndicator size="large" color={colors[foreground]} style={styles.spinner} />
         ) : (
-          <IconCircle icon={icon} size={SYMBOL_SIZE} background={foreground} foreground="surface" />
+          <IconCircle
+            icon={icon}
+            size={SYMBOL_SIZE}
+            iconSize={40}
+            background={foreground}
+            foreground="surface"
+          />
         )}
       </View>
       <Typography role="heading" aria-level={2} variant="hero" align="center">

@@ -1,5 +1,6 @@
 import { createThemedStyles } from '../theme/createThemedStyles';
 import { TOUCH_TARGET } from '../theme/metrics';
+import Decoration from './Decoration';
 import Icon from './Icon';
 import Touchable from './Touchable';
 import Typography from './Typography';
@@ -24,7 +25,9 @@ export default function Pill({
       {...state}
       {...touchableProps}
     >
-      {icon && <Icon name={icon} size={16} color={selected ? 'onFill' : 'muted'} />}
+      <Decoration omitWhenNarrow>
+        {icon && <Icon name={icon} size={16} color={selected ? 'onFill' : 'muted'} />}
+      </Decoration>
       <Typography variant="label" color={selected ? 'onFill' : 'text'} align="center">
         {label}
       </Typography>
@@ -42,7 +45,7 @@ const useStyles = createThemedStyles((colors) => ({
     alignItems: 'center',
     justifyContent: 'center',
     gap: 5,
-    paddingHorizontal: 9,
+    paddingHorizontal: 8,
     paddingVertical: 4,
     borderRadius: TOUCH_TARGET / 2,
     borderWidth: 1,

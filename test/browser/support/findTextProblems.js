@@ -92,7 +92,9 @@ export function findTextProblems() {
   }
 
   function findBrokenWords({ node }) {
-    return [...node.data.matchAll(WORD_PATTERN)]
+    // An email address can be longer than any line.
+    const text = node.data.replace(/\S+@\S+/g, (address) => ' '.repeat(address.length));
+    return [...text.matchAll(WORD_PATTERN)]
       .filter((match) => {
         const [firstBox, ...otherBoxes] = getMatchBoxes(node, match);
         return otherBoxes.some((box) => Math.abs(box.top - firstBox.top) > firstBox.height / 3);

@@ -1,6 +1,6 @@
 /** Picks the first match for `placeName` on the open place search screen. */
 export async function pickPlace(page, placeName) {
-  await page.getByRole('textbox').fill(placeName);
+  await page.getByRole('main').getByRole('textbox').fill(placeName);
   await page.getByTestId('place-row').filter({ hasText: placeName }).first().click();
 }
 

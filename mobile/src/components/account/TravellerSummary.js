@@ -20,7 +20,7 @@ export default function TravellerSummary({
 
   return (
     <Row gap={10} {...rowProps}>
-      <Decoration>
+      <Decoration omitWhenNarrow>
         {traveller.name ? (
           <Avatar name={traveller.name} fareClass={traveller.fareClass} />
         ) : (

@@ -4,6 +4,7 @@ import { describeAlert } from '../../guidance/describeAlert';
 import { useGuidedTrip } from '../../guidance/useGuidedTrip';
 import { useFormatters } from '../../i18n/useFormatters';
 import { CONTROL_HEIGHT, GUTTER } from '../../theme/metrics';
+import { useIsLargeText } from '../../theme/useFontScale';
 import { useTheme } from '../../theme/useTheme';
 import Decoration from '../Decoration';
 import Icon from '../Icon';
@@ -18,6 +19,7 @@ export default function GuidanceStrip({ topInset = 0, onPress }) {
   const { t } = useTranslation();
   const { colors } = useTheme();
   const { formatDuration, formatSpokenDuration } = useFormatters();
+  const isLargeText = useIsLargeText();
   const trip = useGuidedTrip();
   if (!trip) return null;
 
@@ -25,6 +27,7 @@ export default function GuidanceStrip({ topInset = 0, onPress }) {
   const alert = findMostUrgentAlert(trip.dueAlerts);
   const caption = alert ? describeAlert(alert).title : t(`guidancePhases.${phase}`);
   const hasCountdown = phase !== 'arrived' && !disruption;
+  const countdown = hasCountdown && formatDuration(target.remainingMinutes);
   const spokenCountdown = hasCountdown && formatSpokenDuration(target.remainingMinutes);
 
   return (
@@ -49,12 +52,12 @@ export default function GuidanceStrip({ topInset = 0, onPress }) {
           {caption}
         </Typography>
         <Typography variant="label" color="onFill">
-          {target.label}
+          {isLargeText && countdown ? `${target.label} · ${countdown}` : target.label}
         </Typography>
       </View>
-      {hasCountdown && (
+      {countdown && !isLargeText && (
         <Typography tabular variant="header" weight="bold" color="onFill">
-          {formatDuration(target.remainingMinutes)}
+          {countdown}
         </Typography>
       )}
       <Icon name="chevron-forward" size={18} color="onFill" />

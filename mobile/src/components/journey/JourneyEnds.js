@@ -1,5 +1,6 @@
 import { StyleSheet, View } from 'react-native';
 import { useFormatters } from '../../i18n/useFormatters';
+import { useIsLargeText } from '../../theme/useFontScale';
 import Icon from '../Icon';
 import Row from '../Row';
 import Typography from '../Typography';
@@ -7,6 +8,7 @@ import Typography from '../Typography';
 /** Origin and destination, each with its pin and, if known, its time. */
 export default function JourneyEnds({ fromLabel, toLabel, departAt, arriveAt }) {
   const { formatTime } = useFormatters();
+  const isLargeText = useIsLargeText();
   const ends = [
     { label: fromLabel, instant: departAt, color: 'primaryIcon' },
     { label: toLabel, instant: arriveAt, color: 'accentIcon' },
@@ -16,10 +18,10 @@ export default function JourneyEnds({ fromLabel, toLabel, departAt, arriveAt }) 
       {ends.map(({ label, instant, color }) => (
         <Row key={color}>
           <Icon name="location" size={18} color={color} />
-          <Row wrap spread style={styles.texts}>
+          <Row wrap={isLargeText} spread style={styles.texts}>
             <Typography variant="label">{label}</Typography>
             {Boolean(instant) && (
-              <Typography tabular variant="label">
+              <Typography tabular variant="label" style={styles.time}>
                 {formatTime(instant)}
               </Typography>
             )}
@@ -33,4 +35,5 @@ export default function JourneyEnds({ fromLabel, toLabel, departAt, arriveAt }) 
 const styles = StyleSheet.create({
   ends: { gap: 8 },
   texts: { flex: 1, rowGap: 0 },
+  time: { flexShrink: 0 },
 });

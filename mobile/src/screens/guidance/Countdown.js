@@ -3,16 +3,17 @@ import { StyleSheet, View } from 'react-native';
 import Row from '../../components/Row';
 import Typography from '../../components/Typography';
 import { useFormatters } from '../../i18n/useFormatters';
-import { useFontScale } from '../../theme/useFontScale';
+import { useIsLargeText } from '../../theme/useFontScale';
 
-const MIN_PLACE_WIDTH = 140;
 const MAX_LARGE_MINUTES = 99;
 
 /** The minutes until the next place, beside its name, time and delay. */
 export default function Countdown({ progress: { phase, target } }) {
   const { t } = useTranslation();
   const { formatDuration, formatNumber, formatSpokenDuration, formatTime } = useFormatters();
-  const fontScale = useFontScale();
+  const isLargeText = useIsLargeText();
+  // With large text the place is below the minutes, not beside them.
+  const align = isLargeText ? 'start' : 'end';
   const { label, instant, delayMinutes, remainingMinutes } = target;
   return (
     <Row wrap spread gap={12}>
@@ -34,14 +35,14 @@ export default function Countdown({ progress: { phase, target } }) {
           </>
         )}
       </Row>
-      <View style={[styles.place, { flexBasis: MIN_PLACE_WIDTH * fontScale }]}>
-        <Typography variant="detail" weight="medium" color="muted" align="end">
+      <View style={[styles.place, isLargeText && styles.placeBelow]}>
+        <Typography variant="detail" weight="medium" color="muted" align={align}>
           {t(`guidancePhases.${phase}`)}
         </Typography>
-        <Typography role="heading" aria-level={2} variant="title" align="end">
+        <Typography role="heading" aria-level={2} variant="title" align={align}>
           {label}
         </Typography>
-        <Typography tabular variant="detail" color="muted" align="end">
+        <Typography tabular variant="detail" color="muted" align={align}>
           {formatTime(instant)}
           {delayMinutes > 0 && ' · '}
           {delayMinutes > 0 && (
@@ -57,5 +58,6 @@ export default function Countdown({ progress: { phase, target } }) {
 
 const styles = StyleSheet.create({
   minutes: { alignItems: 'baseline' },
-  place: { flexGrow: 1, maxWidth: '100%' },
+  place: { flexGrow: 1, flexBasis: 160 },
+  placeBelow: { flexBasis: '100%' },
 });

@@ -1,7 +1,8 @@
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import Button from '../../components/Button';
-import Icon from '../../components/Icon';
+import Decoration from '../../components/Decoration';
+import IconCircle from '../../components/IconCircle';
 import Typography from '../../components/Typography';
 import { usePermission } from '../../hooks/usePermission';
 import { createThemedStyles } from '../../theme/createThemedStyles';
@@ -21,13 +22,13 @@ export default function PermissionStep({ serviceName, icon, title, reason, allow
   return (
     <OnboardingPage footer={footer}>
       <View style={styles.body}>
-        <View style={[styles.ring, styles.outerRing]}>
-          <View style={[styles.ring, styles.middleRing]}>
-            <View style={[styles.ring, styles.disc]}>
-              <Icon name={icon} size={44} color="onFill" />
+        <Decoration>
+          <View style={[styles.ring, styles.outerRing]}>
+            <View style={[styles.ring, styles.middleRing]}>
+              <IconCircle icon={icon} size={96} background="primary" foreground="onFill" />
             </View>
           </View>
-        </View>
+        </Decoration>
         <Typography role="heading" variant="hero" align="center">
           {title}
         </Typography>
@@ -44,12 +45,4 @@ const useStyles = createThemedStyles((colors) => ({
   ring: { padding: 26, borderRadius: RADIUS.pill },
   outerRing: { alignSelf: 'center', marginBottom: 18, backgroundColor: colors.selected },
   middleRing: { backgroundColor: colors.primaryTint },
-  disc: {
-    width: 96,
-    height: 96,
-    padding: 0,
-    alignItems: 'center',
-    justifyContent: 'center',
-    backgroundColor: colors.primary,
-  },
 }));

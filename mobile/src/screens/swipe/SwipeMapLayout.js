@@ -40,7 +40,7 @@ export default function SwipeMapLayout({ position, markers, lines, mapAction, ch
 
 const styles = StyleSheet.create({
   scrollContent: { flexGrow: 1 },
-  map: { flexGrow: 1, minHeight: 190, marginBottom: -(CARD_OVERLAP + GUTTER) },
+  map: { flexGrow: 1, minHeight: 180, marginBottom: -(CARD_OVERLAP + GUTTER) },
   mapAction: { position: 'absolute', top: 12, start: GUTTER },
   cards: { padding: GUTTER, paddingBottom: 12, gap: 12 },
 });
