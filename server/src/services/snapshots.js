@@ -1,10 +1,41 @@
-import { and, eq, sql } from 'drizzle-orm';
+import { and, between, eq, sql } from 'drizzle-orm';
 import { snapshotChunks, snapshots } from '../models/snapshots.js';
 
-// Small chunks keep the event loop responsive while a server loads a snapshot.
-const CHUNK_BYTES = 2 * 1024 * 1024;
+// A row arrives as hexadecimal text. At this size V8 frees that text in a cheap minor collection.
+const CHUNK_BYTES = 32 * 1024;
+// One query moves this much, which keeps the event loop responsive while a server loads a snapshot.
+const BATCH_BYTES = 64 * CHUNK_BYTES;
 // Raise a version whenever the layout of that kind changes, so that old snapshots are not misread.
 const FORMAT_VERSIONS = { timetable: 1, streets: 1 };
+
+function listOffsets(start, end, step) {
+  return Array.from(
+    { length: Math.ceil((end - start) / step) },
+    (_, index) => start + index * step,
+  );
+}
+
+async function insertBatch(transaction, snapshotId, bytes, batchOffset) {
+  const batchEnd = Math.min(batchOffset + BATCH_BYTES, bytes.length);
+  const chunks = listOffsets(batchOffset, batchEnd, CHUNK_BYTES).map((byteOffset) => ({
+    snapshotId,
+    byteOffset,
+    bytes: Buffer.from(bytes.subarray(byteOffset, byteOffset + CHUNK_BYTES)),
+  }));
+  await transaction.insert(snapshotChunks).values(chunks);
+}
+
+function selectBatch(transaction, snapshotId, batchOffset) {
+  return transaction
+    .select()
+    .from(snapshotChunks)
+    .where(
+      and(
+        eq(snapshotChunks.snapshotId, snapshotId),
+        between(snapshotChunks.byteOffset, batchOffset, batchOffset + BATCH_BYTES - 1),
+      ),
+    );
+}
 
 /** Stores `bytes` as the current snapshot of `kind` in one transaction, and returns its id. */
 export function saveSnapshot({ database, clock }, kind, bytes, summary = {}) {
@@ -20,9 +51,8 @@ export function saveSnapshot({ database, clock }, kind, bytes, summary = {}) {
         createdAt: clock.now(),
       })
       .returning({ id: snapshots.id });
-    for (let byteOffset = 0; byteOffset < bytes.length; byteOffset += CHUNK_BYTES) {
-      const chunk = Buffer.from(bytes.subarray(byteOffset, byteOffset + CHUNK_BYTES));
-      await transaction.insert(snapshotChunks).values({ snapshotId: id, byteOffset, bytes: chunk });
+    for (const batchOffset of listOffsets(0, bytes.length, BATCH_BYTES)) {
+      await insertBatch(transaction, id, bytes, batchOffset);
     }
     return id;
   });
@@ -41,16 +71,9 @@ async function readSnapshot(transaction, kind) {
   const snapshot = await findCurrentSnapshot({ database: transaction }, kind);
   if (!snapshot) return null;
   const bytes = new Uint8Array(new SharedArrayBuffer(snapshot.byteLength));
-  let byteOffset = 0;
-  while (byteOffset < bytes.length) {
-    const [chunk] = await transaction
-      .select({ bytes: snapshotChunks.bytes })
-      .from(snapshotChunks)
-      .where(
-        and(eq(snapshotChunks.snapshotId, snapshot.id), eq(snapshotChunks.byteOffset, byteOffset)),
-      );
-    bytes.set(chunk.bytes, byteOffset);
-    byteOffset += chunk.bytes.length;
+  for (const batchOffset of listOffsets(0, bytes.length, BATCH_BYTES)) {
+    const chunks = await selectBatch(transaction, snapshot.id, batchOffset);
+    for (const chunk of chunks) bytes.set(chunk.bytes, chunk.byteOffset);
   }
   return { ...snapshot, bytes };
 }

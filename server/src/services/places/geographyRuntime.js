@@ -33,6 +33,8 @@ export function createGeographyRuntime(context) {
     return activeRefresh;
   }
 
+  context.planning.onTimetableChange(getPlaceSearch);
+
   return {
     // A country's streets take seconds to load, so the server starts with estimated walks.
     async start() {

@@ -59,8 +59,9 @@ export function createPlanningRuntime(context) {
     const { id, bytes } = await loadSnapshot(context, TIMETABLE_KIND);
     const nextTimetable = openSnapshot(id, bytes);
     [timetable, live] = [nextTimetable, await buildLive(nextTimetable)];
+    const threadPreparation = searchPool.prepareThreads(createTask());
     for (const listener of timetableListeners) listener(timetable.value);
-    await searchPool.prepareThreads(createTask());
+    await threadPreparation;
     context.logger.info({ snapshotId: id }, 'Timetable loaded');
   }
 

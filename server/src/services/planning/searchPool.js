@@ -4,6 +4,8 @@ import { ApiError } from '../../ApiError.js';
 const WORKER_URL = new URL('../../workers/searchWorker.js', import.meta.url).href;
 // The app has given up long before, and aborting frees the thread.
 const TASK_TIMEOUT_MS = 30_000;
+// Far above what a search needs. Under a lower limit than its default, V8 keeps less garbage.
+const MAX_HEAP_MEGABYTES = 1024;
 const RETRY_AFTER_SECONDS = 1;
 
 function createBusyError() {
@@ -15,6 +17,7 @@ export function createSearchPool({ searchThreads, searchQueueLength }) {
     filename: WORKER_URL,
     minThreads: searchThreads,
     maxThreads: searchThreads,
+    resourceLimits: { maxOldGenerationSizeMb: MAX_HEAP_MEGABYTES },
   });
   let pendingTaskCount = 0;
 
