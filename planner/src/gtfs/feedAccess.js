@@ -1,4 +1,3 @@
-import { TRANSIT_MODES } from '@perron/rules/journeys';
 import { findStringIndex } from '../snapshot/stringTable.js';
 import { NONE } from './constants.js';
 
@@ -25,10 +24,6 @@ export function getStopIndex(feed, tripIndex, position) {
   return feed.calls.stopIndices[getCallIndex(feed, tripIndex, position)];
 }
 
-export function getTripRoute({ trips, stopLists, routes }, tripIndex) {
-  return routes[stopLists.routeIndices[trips.stopListIndices[tripIndex]]];
-}
-
 /** Returns the index of `stopId`, or NONE. */
 export function findStopIndex({ stops }, stopId) {
   return findStringIndex(stops.idTable, stopId);
@@ -50,10 +45,6 @@ export function getPlatformIndices({ stops }, stopIndex) {
 /** Returns the rows of `feed.calls` at one stop. */
 export function getStopCallIndices({ stops }, stopIndex) {
   return stops.callIndices.subarray(stops.callStarts[stopIndex], stops.callStarts[stopIndex + 1]);
-}
-
-export function getStopModes({ stops }, stopIndex) {
-  return TRANSIT_MODES.filter((_mode, bit) => stops.modeMasks[stopIndex] & (1 << bit));
 }
 
 /** Returns a Place with the stop's own position, and its station's name and id. */

@@ -1,4 +1,3 @@
-import { TRANSIT_MODES } from '@perron/rules/journeys';
 import { findStringIndex } from '../snapshot/stringTable.js';
 import { groupStops } from '../stops/stopGroups.js';
 import { buildContinuations } from './buildContinuations.js';
@@ -7,6 +6,7 @@ import { createGroupIndex } from './columns.js';
 import { getStationIndex } from './feedAccess.js';
 import { ImportReport } from './ImportReport.js';
 import { Interner } from './Interner.js';
+import { getModeMask } from './modeMasks.js';
 import { readAgencies } from './readAgencies.js';
 import { readFrequencies } from './readFrequencies.js';
 import { readRoutes } from './readRoutes.js';
@@ -48,7 +48,7 @@ function indexCallsByStop(feed) {
   const modeMasks = new Uint8Array(stops.count);
   calls.stopIndices.forEach((stopIndex, callIndex) => {
     const { mode } = routes[stopLists.routeIndices[calls.stopListIndices[callIndex]]];
-    const modeBit = 1 << TRANSIT_MODES.indexOf(mode);
+    const modeBit = getModeMask([mode]);
     modeMasks[stopIndex] |= modeBit;
     modeMasks[getStationIndex(feed, stopIndex)] |= modeBit;
   });

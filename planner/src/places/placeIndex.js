@@ -1,15 +1,11 @@
-import { TRANSIT_MODES } from '@perron/rules/journeys';
 import { groupByKey } from '../collections/groupByKey.js';
-import { createStringTable, getString } from '../snapshot/stringTable.js';
+import { getModeMask, listModes } from '../gtfs/modeMasks.js';
+import { getString, packStrings } from '../snapshot/stringTable.js';
 import { createTermList } from './termList.js';
 import { getIndexTerms } from './tokenize.js';
 
 export const PLACE_KINDS = ['station', 'stop', 'town', 'landmark', 'street', 'postcode'];
 export const MICRODEGREES = 1e6;
-
-function getModeMask(modes = []) {
-  return modes.reduce((mask, mode) => mask | (1 << TRANSIT_MODES.indexOf(mode)), 0);
-}
 
 /** A name has its own terms, followed by context terms that a query may add, such as the town. */
 function listNames(places) {
@@ -34,13 +30,13 @@ function buildColumns(places) {
   return {
     count: places.length,
     kinds: Uint8Array.from(places, (place) => PLACE_KINDS.indexOf(place.kind)),
-    labels: createStringTable(places.map((place) => place.label)),
-    stopIds: createStringTable(places.map((place) => place.stopId ?? '')),
-    towns: createStringTable(towns),
+    labels: packStrings(places.map((place) => place.label)),
+    stopIds: packStrings(places.map((place) => place.stopId ?? '')),
+    towns: packStrings(towns),
     townIndices: Uint32Array.from(places, (place) => townIndices.get(place.town ?? '')),
     lats: Int32Array.from(places, (place) => Math.round(place.lat * MICRODEGREES)),
     lons: Int32Array.from(places, (place) => Math.round(place.lon * MICRODEGREES)),
-    modeMasks: Uint8Array.from(places, (place) => getModeMask(place.modes)),
+    modeMasks: Uint8Array.from(places, (place) => getModeMask(place.modes ?? [])),
     importances: Float32Array.from(places, (place) => place.importance ?? 0),
   };
 }
@@ -90,6 +86,6 @@ export function getIndexedPlace({ places }, placeIndex) {
     lon,
     stopId,
     town: getString(places.towns, places.townIndices[placeIndex]) || null,
-    modes: TRANSIT_MODES.filter((_mode, bit) => places.modeMasks[placeIndex] & (1 << bit)),
+    modes: listModes(places.modeMasks[placeIndex]),
   };
 }

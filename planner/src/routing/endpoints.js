@@ -2,9 +2,10 @@
 import { getDistanceMeters } from '@perron/rules/geometry';
 import { WHEELCHAIR } from '../gtfs/constants.js';
 import { findStopIndex, getPlatformIndices, getStationIndex } from '../gtfs/feedAccess.js';
+import { getModeMask } from '../gtfs/modeMasks.js';
 import { getGroupStops } from '../stops/stopGroups.js';
 import { resolveChange } from '../timetable/changes.js';
-import { getModeMask, getWalkDuration } from '../timetable/footpaths.js';
+import { getWalkDuration } from '../timetable/footpaths.js';
 import { findPlatforms, getStopPoint } from '../timetable/stopSearch.js';
 import { MAX_ACCESS_WALK_METERS } from './limits.js';
 

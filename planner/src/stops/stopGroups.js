@@ -1,8 +1,8 @@
 import { getHaversineMeters } from '@perron/rules/geometry';
-import { TRANSIT_MODES } from '@perron/rules/journeys';
 import { appendToGroup, createGroupIndex } from '../gtfs/columns.js';
 import { NONE, WHEELCHAIR } from '../gtfs/constants.js';
 import { getStationIndex, getStopCallIndices, getStopPlace } from '../gtfs/feedAccess.js';
+import { listModes } from '../gtfs/modeMasks.js';
 
 // A stop group is what a traveller calls one stop: a station's platforms, or stops without a
 // station that share a name and lie close together, such as the two sides of a street.
@@ -47,7 +47,7 @@ export function getGroupPlace(feed, stopIndex) {
   const masks = getGroupStops(feed, stopIndex).map((member) => feed.stops.modeMasks[member]);
   return {
     ...getStopPlace(feed, feed.stopGroups.leaderIndices[stopIndex]),
-    modes: TRANSIT_MODES.filter((_mode, bit) => masks.some((mask) => mask & (1 << bit))),
+    modes: listModes(masks.reduce((union, mask) => union | mask, 0)),
   };
 }
 

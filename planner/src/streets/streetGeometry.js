@@ -3,7 +3,7 @@ export const UNITS_PER_DEGREE = 100_000;
 export const METERS_PER_UNIT = 1.11195;
 
 /** Calls `visit(lat, lon)`, in units, for each point of an edge from its first vertex to its last. */
-export function forEachEdgePoint({ vertices, edges }, edge, visit) {
+function forEachEdgePoint({ vertices, edges }, edge, visit) {
   const firstVertex = edges.vertices[2 * edge];
   const lastVertex = edges.vertices[2 * edge + 1];
   const lat = vertices.lats[firstVertex];

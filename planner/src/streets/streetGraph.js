@@ -1,6 +1,6 @@
 import { groupByKey } from '../collections/groupByKey.js';
 import { GrowableArray } from '../collections/GrowableArray.js';
-import { createStringTable } from '../snapshot/stringTable.js';
+import { packStrings } from '../snapshot/stringTable.js';
 import { buildEdgeGrid } from './edgeGrid.js';
 
 // A smaller island, such as an unconnected platform, would trap the points that snap to it.
@@ -112,5 +112,5 @@ export function buildStreetGraph(network) {
   for (const [name, column] of Object.entries(columns)) edges[name] = column.toArray();
   const adjacency = groupByKey(vertices.count, (visit) => edges.vertices.forEach(visit));
   const grid = buildEdgeGrid({ vertices, edges });
-  return { vertices, edges, adjacency, grid, names: createStringTable(names) };
+  return { vertices, edges, adjacency, grid, names: packStrings(names) };
 }

@@ -1,9 +1,9 @@
 // A footpath is a directed pair of platforms between which a change may be possible. Every platform
 // has one to itself.
-import { TRANSIT_MODES } from '@perron/rules/journeys';
 import { getWalkMinutes } from '@perron/rules/walking';
 import { groupByKey } from '../collections/groupByKey.js';
 import { getPlatformIndices, getStationIndex } from '../gtfs/feedAccess.js';
+import { getModeMask } from '../gtfs/modeMasks.js';
 import { createWalkRouter } from '../streets/walkRouter.js';
 import { findPlatforms, getStopPoint } from './stopSearch.js';
 import { getSpecificity, isVehicleRule, NO_RULE } from './transferRules.js';
@@ -18,10 +18,6 @@ const MAX_STEP_FREE_WALK_METERS = 1000;
 const MAX_NEIGHBOUR_COUNT = 200;
 const STATION_MODE_MASK = getModeMask(['train', 'metro', 'ferry']);
 const walkEstimator = createWalkRouter();
-
-export function getModeMask(modes) {
-  return modes.reduce((mask, mode) => mask | (1 << TRANSIT_MODES.indexOf(mode)), 0);
-}
 
 /** Returns the seconds that a journey allows for a walk: whole minutes, rounded up. */
 export function getWalkDuration(meters, wheelchair) {

@@ -13,6 +13,7 @@ import { LabelBags } from './LabelBags.js';
 const ROUNDING_MARGIN = 0.6;
 // Bounds the time and memory of one search on an extremely dense network.
 const MAX_LABEL_COUNT = 600_000;
+const PROBE_WINDOW_SECONDS = 5 * 60;
 
 function comparePaths(first, second) {
   return (
@@ -34,8 +35,7 @@ function recordPath(search, { label, stop }) {
   search.maxCost = Math.min(search.maxCost, path.cost + ROUNDING_MARGIN);
 }
 
-/** Returns the best path by `comparePaths` that costs at most `options.maxCost`, or null. */
-function searchLabels(corridor, options) {
+function searchWindow(corridor, window, options) {
   const {
     model,
     costBounds,
@@ -43,7 +43,7 @@ function searchLabels(corridor, options) {
     maxRideCount = MAX_RIDE_COUNT,
     hasLocalWindow = false,
   } = options;
-  const { space, window, maxDuration, timeBounds } = corridor;
+  const { space, maxDuration, timeBounds } = corridor;
   const queue = new FlatQueue();
   const search = {
     space,
@@ -76,6 +76,16 @@ function searchLabels(corridor, options) {
     if (entry.label.rideCount < maxRideCount) expandAlightLabel(search, entry);
   }
   return search.bestPath;
+}
+
+/** Returns the best path by `comparePaths` that costs at most `options.maxCost`, or null. */
+function searchLabels(corridor, options) {
+  // The first departures need few labels, and their best cost prunes the search of all the others.
+  const { window } = corridor;
+  const probeWindow = { start: window.start, end: window.start + PROBE_WINDOW_SECONDS };
+  const probePath = searchWindow(corridor, probeWindow, options);
+  const maxCost = probePath?.cost ?? options.maxCost;
+  return searchWindow(corridor, window, { ...options, maxCost }) ?? probePath;
 }
 
 function exceedsLocalWindow(network, path) {

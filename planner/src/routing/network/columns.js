@@ -101,7 +101,7 @@ export function buildColumns(source, lines) {
   columns.lineStarts.push(columns.callStarts.length);
   columns.callStarts.push(columns.callStops.length);
   columns.runStarts.push(columns.runTrips.length);
-  return mapValues(columns, (column) => column.toArray());
+  return mapValues(columns, (column) => column.toArray().slice());
 }
 
 /** Returns the columns of `network`, with a copy of each one that a live update can change. */
@@ -144,7 +144,8 @@ export function concatColumns(first, second) {
   };
   return mapValues(COLUMN_TYPES, (ArrayType, name) => {
     const head = name in startShifts ? first[name].subarray(0, -1) : first[name];
-    const tail = name in shifts ? second[name].map((index) => index + shifts[name]) : second[name];
+    const shift = shifts[name];
+    const tail = shift ? second[name].map((index) => index + shift) : second[name];
     const column = new ArrayType(head.length + tail.length);
     column.set(head);
     column.set(tail, head.length);

@@ -48,12 +48,11 @@ export function findFirstRun(network, call, time) {
 }
 
 /**
- * Returns the first run before `endRun` that leaves `call` at or after `time`, else `endRun`. It
- * steps from `hintRun`, unless that is NO_RUN.
+ * Returns the first run before `endRun` that leaves `position` at or after `time`, else `endRun`.
+ * It steps from `hintRun`, unless that is NO_RUN.
  */
-export function seekFirstRun(network, call, time, hintRun, endRun) {
-  const firstRun = network.runStarts[network.callPatterns[call]];
-  const position = getCallPosition(network, call);
+export function seekFirstRun(network, pattern, position, time, hintRun, endRun) {
+  const firstRun = network.runStarts[pattern];
   if (hintRun === NO_RUN) return bisectRuns(network, firstRun, endRun, position, time);
   let run = Math.min(hintRun, endRun);
   while (run > firstRun && getBoardTime(network, run - 1, position) >= time) run--;

@@ -13,7 +13,6 @@ function getBoardingLimit({ network, bestReadyTimes, arrivalLimits, timeBounds, 
 }
 
 function markReady(scan, stop, time, rideIndex) {
-  if (time >= scan.bestReadyTimes[stop * RIDE_SLOTS + scan.round]) return;
   const limit = getBoardingLimit(scan, stop);
   if (time >= limit) return;
   lowerTimes(scan.bestReadyTimes, stop * RIDE_SLOTS, scan.round, time);
@@ -45,22 +44,40 @@ function addRuledBoardings(scan, ride, edge, rules) {
   }
 }
 
-/** Makes `rides` the previous rides of the next round. */
-export function scanChanges(scan, rides) {
+function changeWithRules(scan, ride, rideIndex) {
   const { space, network } = scan;
   const { starts, stops } = network.edgesOut;
-  const { changeSecondsOut } = space;
-  for (let rideIndex = 0; rideIndex < rides.length; rideIndex++) {
-    const ride = rides[rideIndex];
-    const stop = network.callStops[ride.alightCall];
-    const hasRules = network.callHasRules[ride.alightCall];
-    for (let edge = starts[stop]; edge < starts[stop + 1]; edge++) {
-      const rules = hasRules ? listEdgeRules(space, ride.alightCall, edge) : null;
-      if (rules?.length > 0) addRuledBoardings(scan, ride, edge, rules);
-      else if (changeSecondsOut[edge] !== UNREACHED) {
-        markReady(scan, stops[edge], ride.arrival + changeSecondsOut[edge], rideIndex);
-      }
-    }
+  const stop = network.callStops[ride.alightCall];
+  for (let edge = starts[stop]; edge < starts[stop + 1]; edge++) {
+    const rules = listEdgeRules(space, ride.alightCall, edge);
+    const seconds = space.changeSecondsOut[edge];
+    if (rules.length > 0) addRuledBoardings(scan, ride, edge, rules);
+    else if (seconds !== UNREACHED) markReady(scan, stops[edge], ride.arrival + seconds, rideIndex);
   }
+}
+
+function changeWithoutRules(scan, { alightCall, arrival }, rideIndex) {
+  const { bestReadyTimes, round } = scan;
+  const { changeSecondsOut } = scan.space;
+  const { starts, stops } = scan.network.edgesOut;
+  const stop = scan.network.callStops[alightCall];
+  const endEdge = starts[stop + 1];
+  for (let edge = starts[stop]; edge < endEdge; edge++) {
+    const seconds = changeSecondsOut[edge];
+    const isEarliest = arrival + seconds < bestReadyTimes[stops[edge] * RIDE_SLOTS + round];
+    if (isEarliest && seconds !== UNREACHED)
+      markReady(scan, stops[edge], arrival + seconds, rideIndex);
+  }
+}
+
+/** Makes `rides` the previous rides of the next round. */
+export function scanChanges(scan, rides) {
+  const { callHasRules } = scan.network;
+  const arrivalLimit = scan.arrivalLimits[scan.round + 1];
+  rides.forEach((ride, rideIndex) => {
+    if (ride.arrival >= arrivalLimit) return;
+    if (callHasRules[ride.alightCall]) changeWithRules(scan, ride, rideIndex);
+    else changeWithoutRules(scan, ride, rideIndex);
+  });
   scan.previousRides = rides;
 }

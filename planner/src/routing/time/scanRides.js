@@ -43,9 +43,11 @@ function rideContinuations(scan, previous, run, boardCall, staySeated) {
 function rideSection(scan, previous, run, boardCall, lastCall, staySeated) {
   const { network, bestArrivals, round } = scan;
   const { callStops, callHasRules } = network;
+  const arrivalLimit = scan.arrivalLimits[round];
   const firstCall = network.callStarts[network.callPatterns[boardCall]];
   for (let call = boardCall + 1; call <= lastCall; call++) {
     const arrival = getAlightTime(network, run, call - firstCall);
+    if (arrival >= arrivalLimit) return;
     const isEarliest = arrival < bestArrivals[callStops[call] * RIDE_SLOTS + round];
     // A transfer rule can make a later arrival better than an earlier one at the same stop.
     if ((isEarliest || callHasRules[call]) && canAlight(scan, call, arrival)) {
@@ -89,11 +91,19 @@ function scanPattern(scan, pattern, startCall) {
   for (let call = startCall; call < lastCall; call++) {
     const stop = callStops[call];
     if (readyTimes[stop] === UNREACHED || boardAccess[call] < scan.space.minAccess) continue;
+    const position = call - firstCall;
     const runLimit = Math.min(run, getFirstDominatedRun(scan, pattern, call));
-    const firstRun = seekFirstRun(network, call, readyTimes[stop], runHints[pattern], runLimit);
+    const firstRun = seekFirstRun(
+      network,
+      pattern,
+      position,
+      readyTimes[stop],
+      runHints[pattern],
+      runLimit,
+    );
     runHints[pattern] = firstRun;
     if (firstRun === runLimit) continue;
-    if (getBoardTime(network, firstRun, call - firstCall) >= readyLimits[stop]) continue;
+    if (getBoardTime(network, firstRun, position) >= readyLimits[stop]) continue;
 
     if (run < endRun) rideSection(scan, previous, run, boardCall, call, false);
     run = firstRun;

@@ -56,7 +56,6 @@ export function lowerTimes(times, offset, round, time) {
 
 /** Tells whether alighting at `stop` at `arrival` could still improve on a known path. */
 export function canImproveTarget({ network, timeBounds, arrivalLimits, round }, stop, arrival) {
-  if (arrival >= arrivalLimits[round]) return false;
   if (timeBounds === null) return true;
   for (let ridesLeft = MAX_RIDE_COUNT - round; ridesLeft >= 0; ridesLeft--) {
     const rideOffset = getRideOffset(network, MAX_RIDE_COUNT - ridesLeft);
