@@ -1,7 +1,5 @@
 import { getDutchDate } from './dutchTime.js';
 
-/** The classes that get a ticket. */
-
 /** Travels free, with no ticket. */
 export const FREE_FARE_CLASS = 'under4';
 
