@@ -11,15 +11,21 @@ const IDLE_TRANSACTION_TIMEOUT_MS = 60_000;
 // pg falls back on $USER only, which containers often lack; psql uses the account name.
 pg.defaults.user ??= userInfo().username;
 
-function createDrizzle(client) {
-  return drizzle({ client, casing: 'snake_case' });
+const drizzleByClient = new WeakMap();
+
+/** An instance caches its column names, so each connection keeps one. */
+function getDrizzle(client) {
+  if (!drizzleByClient.has(client)) {
+    drizzleByClient.set(client, drizzle({ client, casing: 'snake_case' }));
+  }
+  return drizzleByClient.get(client);
 }
 
 /** Calls `callback` with a Drizzle instance that is bound to one connection of the pool. */
 export async function withConnection(database, callback) {
   const client = await database.$client.connect();
   try {
-    return await callback(createDrizzle(client));
+    return await callback(getDrizzle(client));
   } finally {
     client.release();
   }
@@ -53,7 +59,7 @@ export async function connectDatabase({ databaseUrl, databasePoolSize }, logger)
   });
   await verifyConnection(pool, databaseUrl);
 
-  const database = createDrizzle(pool);
+  const database = getDrizzle(pool);
   // Drizzle 0.45 never releases a pooled client whose BEGIN fails, which would drain the pool.
   database.transaction = (callback, config) =>
     withConnection(database, (connection) => connection.transaction(callback, config));
