@@ -4,8 +4,8 @@ import { ApiError } from '../../ApiError.js';
 const WORKER_URL = new URL('../../workers/searchWorker.js', import.meta.url).href;
 // The app has given up long before, and aborting frees the thread.
 const TASK_TIMEOUT_MS = 30_000;
-// Far above what a search needs. Under a lower limit than its default, V8 keeps less garbage.
-const MAX_HEAP_MEGABYTES = 1024;
+// Ample for a search. Under V8's higher defaults, every thread would hold more garbage.
+const HEAP_LIMITS = { maxOldGenerationSizeMb: 1024, maxYoungGenerationSizeMb: 24 };
 const RETRY_AFTER_SECONDS = 1;
 
 function createBusyError() {
@@ -17,7 +17,7 @@ export function createSearchPool({ searchThreads, searchQueueLength }) {
     filename: WORKER_URL,
     minThreads: searchThreads,
     maxThreads: searchThreads,
-    resourceLimits: { maxOldGenerationSizeMb: MAX_HEAP_MEGABYTES },
+    resourceLimits: HEAP_LIMITS,
   });
   let pendingTaskCount = 0;
 
