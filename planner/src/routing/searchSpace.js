@@ -94,6 +94,7 @@ export function createSearchSpace(engine, { origin, destination, traveller, time
     minAccess: traveller.wheelchair ? STEP_FREE : OPEN,
     usablePatterns: new Uint8Array(network.patternCount),
     usableLines: new Uint8Array(network.lineCount),
+    // Set by `limitToPeriod`.
     patternsByLine: null,
     changeSecondsOut,
     minChangeSecondsIn,

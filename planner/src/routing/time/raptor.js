@@ -84,12 +84,11 @@ function scanDepartures(scan, departures, maxRideCount, knownPaths) {
  */
 function findPaths(space, departures, timeBounds) {
   if (departures.length === 0) return [];
+  const scanUpTo = (maxRideCount, knownPaths) =>
+    scanDepartures(createScan(space, timeBounds), departures, maxRideCount, knownPaths);
   const fewRideCount = timeBounds ? getMinRideCount(space, timeBounds) + 1 : MAX_RIDE_COUNT;
-  const paths = [];
-  for (const maxRideCount of new Set([Math.min(fewRideCount, MAX_RIDE_COUNT), MAX_RIDE_COUNT])) {
-    paths.push(...scanDepartures(createScan(space, timeBounds), departures, maxRideCount, paths));
-  }
-  return paths;
+  const fewRidePaths = fewRideCount < MAX_RIDE_COUNT ? scanUpTo(fewRideCount, []) : [];
+  return [...fewRidePaths, ...scanUpTo(MAX_RIDE_COUNT, fewRidePaths)];
 }
 
 /** Returns the earliest arrival per ride count among departures in `window`, the earliest last. */

@@ -33,6 +33,7 @@ export function createGeographyRuntime(context) {
     return activeRefresh;
   }
 
+  // Indexes the stops while the search threads prepare the same timetable.
   context.planning.onTimetableChange(getPlaceSearch);
 
   return {
