@@ -1,5 +1,6 @@
 import assert from 'node:assert/strict';
 import { execFile } from 'node:child_process';
+import { randomBytes } from 'node:crypto';
 import { mkdtemp, readFile, rm, writeFile } from 'node:fs/promises';
 import { tmpdir } from 'node:os';
 import path from 'node:path';
@@ -14,6 +15,7 @@ import { snapshots } from '@perron/server/models/snapshots';
 import { getFareTable } from '@perron/server/services/planning/fareTables';
 import { runNightlyRefresh } from '@perron/server/services/planning/nightlyRefresh';
 import { importTimetable } from '@perron/server/services/planning/timetableImport';
+import { loadSnapshot, saveSnapshot } from '@perron/server/services/snapshots';
 import { startTestServer } from '../../support/startTestServer.js';
 import { fetchJourney, findEarliestJourney, START_TIME, startPublisher } from './fixture.js';
 
@@ -202,5 +204,13 @@ describe('nightly refresh', () => {
     assert.deepEqual(timetablePublisher.statuses, []);
     await refreshAt('2027-03-13T05:00:00+01:00');
     assert.deepEqual(timetablePublisher.statuses, [200]);
+  });
+});
+
+describe('the snapshot store', () => {
+  it('returns the same bytes for a snapshot that takes several queries', async () => {
+    const bytes = randomBytes(5_000_001);
+    await saveSnapshot(context, 'streets', bytes);
+    assert.ok(bytes.equals((await loadSnapshot(context, 'streets')).bytes));
   });
 });
