@@ -49,6 +49,8 @@ export default defineConfig([
     languageOptions: { globals: globals.browser },
   },
   { files: REACT_FILES, extends: [expoConfig] },
+  // The asset tools have their own package, which `npm ci` does not install.
+  { files: ['mobile/tools/*.js'], rules: { 'import/no-unresolved': 'off' } },
   {
     files: ['test/screens/**/*.js'],
     languageOptions: { globals: { ...globals.jest, ...globals.node } },

@@ -21,6 +21,8 @@ function createProject(platform) {
 
 module.exports = {
   projects: ['ios', 'android'].map(createProject),
+  // The default is one worker fewer than the cores, which is serial on two cores.
+  maxWorkers: 2,
   // With a cold cache, the first render transforms React Native's lazily loaded modules.
   testTimeout: 120_000,
 };
