@@ -32,6 +32,7 @@ function getVisualOrder(locator, text) {
         range.setEnd(node, startIndex + offset + 1);
         return { character, x: range.getBoundingClientRect().x };
       })
+      .filter(({ character }) => !/\p{Bidi_Control}/u.test(character))
       .sort((first, second) => first.x - second.x)
       .map(({ character }) => character)
       .join('');

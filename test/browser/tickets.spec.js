@@ -138,3 +138,22 @@ test('refunding an upcoming order moves all its tickets to Past', async ({
   await expect(page.getByRole('button', { name: /Refunded/ })).toHaveCount(2);
   await expectNoAccessibilityViolations(page);
 });
+
+test('a tap on the order reference of a receipt copies it', async ({
+  page,
+  context,
+  server,
+  openApp,
+}) => {
+  const { token, order } = await buyForTwo(server);
+  await context.grantPermissions(['clipboard-read', 'clipboard-write']);
+  await openApp({ token });
+  await page.getByRole('tab', { name: 'Account' }).click();
+  await page.getByRole('button', { name: 'Order history' }).click();
+  await page.getByRole('button', { name: order.reference }).click();
+
+  await page.getByRole('button', { name: `Order, ${order.reference}, Copy` }).click();
+
+  await expect(page.getByText('Copied')).toBeVisible();
+  expect(await page.evaluate(() => navigator.clipboard.readText())).toBe(order.reference);
+});

@@ -88,3 +88,19 @@ test('a payment that is pending and then declined', async ({
   await paymentPage.close();
   await checkScreen('payment-failed', app.getHeading('orderStatus.failed'));
 });
+
+test('the checkout of a wheelchair journey', async ({
+  page,
+  app,
+  server,
+  openApp,
+  checkScreen,
+}) => {
+  await openApp({ token: (await server.signIn()).token });
+  await app.getControl('switch', 'planner.wheelchair').click();
+  await planJourney(page, { from: 'Rotterdam Centraal', to: 'UMC Utrecht' });
+  await page.getByTestId('journey-card').first().click();
+  await app.pressButton('journey.buy');
+  await page.getByTestId('pay-button').waitFor();
+  await checkScreen('checkout-wheelchair', app.getText('notices.assistance_booked_only'));
+});

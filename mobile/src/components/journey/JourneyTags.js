@@ -1,15 +1,8 @@
 import { useTranslation } from 'react-i18next';
 import Row from '../Row';
 import Tag from '../Tag';
+import { findAssistanceNotice } from './findAssistanceNotice';
 import { useHasDeparted } from './useHasDeparted';
-
-const ASSISTANCE_NOTICE_TYPES = ['assistance_required', 'assistance_booked_only'];
-
-function needsAssistance({ legs }) {
-  return legs
-    .flatMap((leg) => leg.notices)
-    .some(({ type }) => ASSISTANCE_NOTICE_TYPES.includes(type));
-}
 
 /** `tags` are the preferences under which `journey` is the best. */
 export default function JourneyTags({ journey, tags, children }) {
@@ -29,7 +22,7 @@ export default function JourneyTags({ journey, tags, children }) {
         />
       ))}
       {journey.accessible && <Tag icon="wheelchair" label={t('journey.accessible')} />}
-      {journey.wheelchair && needsAssistance(journey) && (
+      {findAssistanceNotice(journey) && (
         <Tag tone="info" icon="call" label={t('journey.needsAssistance')} />
       )}
       {children}

@@ -22,7 +22,7 @@ function selectTranslation(textByLanguage, tag) {
   return textByLanguage[tag] ?? textByLanguage.en ?? Object.values(textByLanguage)[0];
 }
 
-export default function LegNotices({ leg }) {
+export default function LegNotices({ notices }) {
   const { t } = useTranslation();
   const { browser } = useDevice();
   const { formatPrice } = useFormatters();
@@ -44,7 +44,7 @@ export default function LegNotices({ leg }) {
     };
   }
 
-  return leg.notices.map((notice, index) => (
+  return notices.map((notice, index) => (
     <Notice key={index} {...APPEARANCE_BY_TYPE[notice.type]} {...getContent(notice)} />
   ));
 }

@@ -1,6 +1,7 @@
 import { getRides } from '@perron/rules/journeys';
 import { useTranslation } from 'react-i18next';
 import { useFormatters } from '../../i18n/useFormatters';
+import { findAssistanceNotice } from './findAssistanceNotice';
 import { describePlatform } from './platformTexts';
 
 /** Translated phrases about a journey, shared by its card, its screen-reader label and its detail. */
@@ -36,6 +37,7 @@ export function useJourneyTexts() {
       describePrice(journey.priceCents),
       describeCo2(journey),
       ...tags.map((preference) => t(`preferences.${preference}`)),
+      findAssistanceNotice(journey) && t('journey.needsAssistance'),
       journey.accessible && t('journey.accessible'),
     ];
     return phrases.filter(Boolean).join(', ');

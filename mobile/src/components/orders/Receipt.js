@@ -8,6 +8,7 @@ import { useJourneyTexts } from '../journey/useJourneyTexts';
 import Perforation from '../tickets/Perforation';
 import Typography from '../Typography';
 import AmountRow from './AmountRow';
+import OrderReferenceRow from './OrderReferenceRow';
 import { getPaymentMethodLabel } from './paymentMethodLabels';
 import RouteSummary from './RouteSummary';
 
@@ -41,7 +42,7 @@ export default function Receipt({ order }) {
       </View>
       <Perforation />
       <View style={styles.section}>
-        <AmountRow label={t('receipt.order')} value={order.reference} />
+        <OrderReferenceRow reference={order.reference} />
         <AmountRow
           label={wasPaid ? t('receipt.paidWith') : t('checkout.paymentMethod')}
           value={methodLabel}

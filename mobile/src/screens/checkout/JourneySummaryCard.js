@@ -1,6 +1,8 @@
 import { summarizeJourney } from '@perron/rules/orderJourneys';
 import Card from '../../components/Card';
+import { findAssistanceNotice } from '../../components/journey/findAssistanceNotice';
 import LegChain from '../../components/journey/LegChain';
+import LegNotices from '../../components/journey/LegNotices';
 import RouteSummary from '../../components/orders/RouteSummary';
 import Row from '../../components/Row';
 import Typography from '../../components/Typography';
@@ -9,6 +11,7 @@ import { useFormatters } from '../../i18n/useFormatters';
 export default function JourneySummaryCard({ journey }) {
   const { formatDate, formatDuration } = useFormatters();
   const summary = summarizeJourney(journey);
+  const assistanceNotice = findAssistanceNotice(journey);
   return (
     <Card>
       <RouteSummary journey={summary} />
@@ -19,6 +22,7 @@ export default function JourneySummaryCard({ journey }) {
           color="muted"
         >{`${formatDate(summary.departAt)} · ${formatDuration(summary.durationMin)}`}</Typography>
       </Row>
+      {assistanceNotice && <LegNotices notices={[assistanceNotice]} />}
     </Card>
   );
 }

@@ -62,7 +62,7 @@ export default function NextSteps({ trip: { journey, progress, dueAlerts } }) {
           />
           {leg.notices.length > 0 && (
             <View style={styles.notices}>
-              <LegNotices leg={leg} />
+              <LegNotices notices={leg.notices} />
             </View>
           )}
         </View>

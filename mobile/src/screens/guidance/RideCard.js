@@ -24,7 +24,7 @@ export default function RideCard({ trip: { progress, now, dueAlerts } }) {
         <Notice icon="walk" message={describeWalk(ride.walkBefore, leg)} />
       )}
       {ride.legs.map((rideLeg, legIndex) => (
-        <LegNotices key={legIndex} leg={rideLeg} />
+        <LegNotices key={legIndex} notices={rideLeg.notices} />
       ))}
       <Divider />
       <StopTimeline ride={ride} lastPassedIndex={lastPassedIndex} now={now} />

@@ -64,7 +64,7 @@ export default function TimelineRide({ item: { leg } }) {
               {describePrice(leg.fareCents)}
             </Typography>
           </Row>
-          <LegNotices leg={leg} />
+          <LegNotices notices={leg.notices} />
         </View>
       </TimelineRow>
       {isExpanded &&

@@ -3,6 +3,7 @@ import { StyleSheet, View } from 'react-native';
 
 import Card from '../../../components/Card';
 import AmountRow from '../../../components/orders/AmountRow';
+import OrderReferenceRow from '../../../components/orders/OrderReferenceRow';
 import { getPaymentMethodLabel } from '../../../components/orders/paymentMethodLabels';
 import Perforation from '../../../components/tickets/Perforation';
 import { useFormatters } from '../../../i18n/useFormatters';
@@ -25,7 +26,7 @@ export default function TripReceipt({ trip }) {
       </View>
       <Perforation />
       <View style={styles.section}>
-        {payment && <AmountRow label={t('receipt.order')} value={payment.reference} />}
+        {payment && <OrderReferenceRow reference={payment.reference} />}
         {isPaid && (
           <AmountRow
             label={t('receipt.paidWith')}
