@@ -32,7 +32,7 @@ export const INTERCITY_LINES = [
   {
     ...INTERCITY,
     startMinutes: [3, 28],
-    calls: `gvc:9 16 ledn:5/8 ~hfd 18 shl:1/5 9 asdz:1/3 7 asb:8/1 ~bkl 19 ut:19/5 ~db
+    calls: `gvc:9 16 ledn:5/8 ~hfd 18 shl:1/5 9 asdz:1/3 7 asb:8/1 ~bkl 19 ut:19/5 ~db ~klp
       25 ed:4/3 14 ah:8/11 ~est 12 nm:1a`,
   },
   {
@@ -85,8 +85,8 @@ export const INTERCITY_LINES = [
   {
     ...INTERCITY,
     startMinutes: [3, 16],
-    calls: `shl:1/5 9 asdz:2/4 ~wp ~ampo 21 alm:4/1 15 lls:3/2 ~dron 28 zl:7/5 16 mp 10 swk
-      9 wv 8 hr 19 lw:3`,
+    calls: `shl:1/5 9 asdz:2/4 ~wp ~ampo 21 alm:4/1 ~almb 15 lls:3/2 ~dron ~kpnz 28 zl:7/5
+      16 mp 10 swk 9 wv 8 hr 19 lw:3`,
   },
   {
     ...INTERCITY,

@@ -4,19 +4,27 @@ import { MICRODEGREES } from './constants.js';
 const METERS_PER_DEGREE = 111_195;
 const MAX_STOP_OFFSET_METERS = 1000;
 
-/** Projects a shape on a plane in metres, with the cumulative length at each point. */
+function getShapePoint({ lats, lons }, pointIndex) {
+  return { lat: lats[pointIndex] / MICRODEGREES, lon: lons[pointIndex] / MICRODEGREES };
+}
+
+/**
+ * Projects a shape on a plane in metres. The cumulative `lengths` are whole metres on the sphere, so
+ * that one track has the same length, and so the same fare, in every shape that follows it.
+ */
 function projectShape(shapes, shapeIndex) {
   const start = shapes.starts[shapeIndex];
   const count = shapes.starts[shapeIndex + 1] - start;
-  const middleLat = shapes.lats[start + (count >> 1)] / MICRODEGREES;
+  const middleLat = getShapePoint(shapes, start + (count >> 1)).lat;
   const xScale = METERS_PER_DEGREE * Math.cos((middleLat * Math.PI) / 180);
   const [xs, ys, lengths] = [0, 1, 2].map(() => new Float64Array(count));
   for (let index = 0; index < count; index++) {
-    xs[index] = (shapes.lons[start + index] / MICRODEGREES) * xScale;
-    ys[index] = (shapes.lats[start + index] / MICRODEGREES) * METERS_PER_DEGREE;
+    const point = getShapePoint(shapes, start + index);
+    xs[index] = point.lon * xScale;
+    ys[index] = point.lat * METERS_PER_DEGREE;
     if (index === 0) continue;
-    const segmentLength = Math.hypot(xs[index] - xs[index - 1], ys[index] - ys[index - 1]);
-    lengths[index] = lengths[index - 1] + segmentLength;
+    const segmentLength = getDistanceMeters(getShapePoint(shapes, start + index - 1), point);
+    lengths[index] = lengths[index - 1] + Math.round(segmentLength);
   }
   return { start, segmentCount: count - 1, xScale, xs, ys, lengths };
 }
@@ -90,8 +98,10 @@ export function measureStops(stops, matches) {
   let meters = 0;
   return stops.map((stop, position) => {
     if (position === 0) return 0;
-    const shapeMeters = matches ? matches[position].length - matches[position - 1].length : 0;
-    meters += Math.max(shapeMeters, getDistanceMeters(stops[position - 1], stop));
-    return Math.round(meters);
+    const shapeMeters = matches
+      ? Math.round(matches[position].length) - Math.round(matches[position - 1].length)
+      : 0;
+    meters += Math.max(shapeMeters, Math.round(getDistanceMeters(stops[position - 1], stop)));
+    return meters;
   });
 }

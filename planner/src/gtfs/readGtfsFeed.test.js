@@ -120,6 +120,14 @@ describe('shapes', () => {
     assert.deepEqual(listKilometres(feed, 'loop1'), ['0.0', '3.5', '4.1', '5.8', '9.2']);
   });
 
+  it('measures a street alike, wherever else its shape goes', async () => {
+    const street = ['51.5,5', '51.5,5.05', '51.506,5.05', '51.506,5.06', '51.5,5.05', '51.5,5.1'];
+    const approach = Array.from({ length: 8 }, (_, index) => `${53 - index / 10},5`);
+    const short = await readGtfsTables(addShape(street));
+    const long = await readGtfsTables(addShape([...approach, ...street]));
+    assert.deepEqual(long.calls.meters, short.calls.meters);
+  });
+
   it('measures trains from every platform of a station alike', async () => {
     const feed = await readGtfsTables(replaceText('52.4002', '52.403'));
     assert.deepEqual(listKilometres(feed, 'ic2'), ['0.0', '22.2', '44.5']);

@@ -10,14 +10,11 @@ function getRideKm(network, { trip, from, to }) {
   const points = trip.calls.map((call) =>
     getCoordinates(network.stops.find(({ id }) => id === call.stop)),
   );
-  const getMetersAt = (position) => {
-    let meters = 0;
-    for (let index = 0; index < position; index++) {
-      meters += getDistanceMeters(points[index], points[index + 1]);
-    }
-    return Math.round(meters);
-  };
-  return (getMetersAt(to) - getMetersAt(from)) / 1000;
+  let meters = 0;
+  for (let position = from; position < to; position++) {
+    meters += Math.round(getDistanceMeters(points[position], points[position + 1]));
+  }
+  return meters / 1000;
 }
 
 function getDistanceCents({ scale, centsPerKm }, km) {
