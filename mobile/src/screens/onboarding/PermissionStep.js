@@ -22,7 +22,7 @@ export default function PermissionStep({ serviceName, icon, title, reason, allow
   return (
     <OnboardingPage footer={footer}>
       <View style={styles.body}>
-        <Decoration>
+        <Decoration omitWhenNarrow>
           <View style={[styles.ring, styles.outerRing]}>
             <View style={[styles.ring, styles.middleRing]}>
               <IconCircle icon={icon} size={96} background="primary" foreground="onFill" />
