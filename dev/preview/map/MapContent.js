@@ -1,5 +1,6 @@
 import { selectVisibleMarkers } from '@perron/mobile/src/device/map/markerVisibility';
 import { getBounds, getFitInsets } from '@perron/mobile/src/device/map/viewport';
+import { useLanguage } from '@perron/mobile/src/i18n/useLanguage';
 import { useEffect, useRef, useState } from 'react';
 
 import { drawLabels } from './mapLabels';
@@ -32,6 +33,7 @@ export default function MapContent({
   onCenterChange,
 }) {
   const mapData = useMapData();
+  const { tag: languageTag } = useLanguage();
   const labelCanvasRef = useRef(null);
   const [zoom, setZoom] = useState(() => map.getZoom());
   const { south, north, west, east } = getBounds(fitPoints);
@@ -78,6 +80,7 @@ export default function MapContent({
         lines,
         markers: visibleMarkers,
         palette,
+        languageTag,
         padding,
       });
     redrawLabels();

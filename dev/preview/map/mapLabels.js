@@ -3,6 +3,7 @@ import {
   overlaps,
   sortByLabelPriority,
 } from '@perron/mobile/src/device/map/labelLayout';
+import { getFontFamily } from '@perron/mobile/src/i18n/fonts';
 
 const LINE_HEIGHT = 16;
 const EDGE_MARGIN = 4;
@@ -93,7 +94,11 @@ function drawLabel(context, { text, font, color, box, anchorBox, hasDot, isCente
 }
 
 /** Redraws `canvas` with as many labels as fit in the view of `map` without a collision. */
-export function drawLabels(canvas, map, { mapData, lines, markers, palette, padding = {} }) {
+export function drawLabels(
+  canvas,
+  map,
+  { mapData, lines, markers, palette, languageTag, padding = {} },
+) {
   const { x: width, y: height } = map.getSize();
   Object.assign(canvas, { width: width * devicePixelRatio, height: height * devicePixelRatio });
   const context = canvas.getContext('2d');
@@ -103,7 +108,10 @@ export function drawLabels(canvas, map, { mapData, lines, markers, palette, padd
   const markerBoxes = getMarkerBoxes(map);
   const markerLabels = sortByLabelPriority(markers).map(({ id, label, emphasized, onPress }) => ({
     text: label,
-    font: emphasized || onPress ? '12px inter-semibold' : '11px inter-medium',
+    font:
+      emphasized || onPress
+        ? `12px ${getFontFamily(languageTag, 'semibold', label)}`
+        : `11px ${getFontFamily(languageTag, 'medium', label)}`,
     color: emphasized || onPress ? palette.text : palette.muted,
     height: LINE_HEIGHT,
     anchorBox: markerBoxes.get(String(id)),

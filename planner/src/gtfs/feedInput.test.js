@@ -43,7 +43,7 @@ describe('equivalent spellings', () => {
     });
   }
 
-  it('reads the same feed from a wrapping folder', async () => {
+  it('reads the same feed from a wrapping directory', async () => {
     await writeZip(zipPath, EXAMPLE_TABLES, { directory: 'gtfs-nl/' });
     assert.deepEqual(await readGtfsFeed(zipPath), expectedFeed);
   });

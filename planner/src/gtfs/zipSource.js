@@ -19,7 +19,7 @@ function listEntries(zip) {
   });
 }
 
-/** Maps table names to the entries beside the outermost stops.txt, so a wrapping folder is fine. */
+/** Maps table names to the entries beside the outermost stops.txt, so a wrapping directory is fine. */
 function findTables(entries) {
   const [directory = '.'] = entries
     .filter((entry) => path.posix.basename(entry.fileName) === 'stops.txt')
