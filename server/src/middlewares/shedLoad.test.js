@@ -35,6 +35,20 @@ test('a saturated server still serves one request per interval', (t) => {
   assert.deepEqual(statuses, [200, 200, 503, 200]);
 });
 
+/** Returns the status of a request 51 ms into a busy period that follows a refusal at 501 ms. */
+function getStatusInLaterBusyPeriod(t, startTime) {
+  const busyPeriod = [0, 50, 51].map((offsetMs) => ({ now: startTime + offsetMs, idle: 1 }));
+  return sendRequests(t, [{ now: 0 }, { now: 500 }, { now: 501 }, ...busyPeriod]).at(-1);
+}
+
+test('within a second of a refusal, a tenth of maxBusyMs is enough to refuse', (t) => {
+  assert.equal(getStatusInLaterBusyPeriod(t, 600), 503);
+});
+
+test('a second after the last refusal, all of maxBusyMs applies again', (t) => {
+  assert.equal(getStatusInLaterBusyPeriod(t, 1600), 200);
+});
+
 for (const path of [
   '/api/payments/webhook',
   '/api/orders',
