@@ -15,15 +15,31 @@ const DIFFERENTIAL = 1;
 const VEHICLE_ACCESS = { 2: true, 3: false };
 const SCHEMA_PATH = fileURLToPath(new URL('./gtfsRealtime.proto', import.meta.url));
 
-export const FeedMessage = protobuf.loadSync(SCHEMA_PATH).lookupType('FeedMessage');
+const schema = protobuf.loadSync(SCHEMA_PATH);
+const FeedEnvelope = schema.lookupType('FeedEnvelope');
+const TripUpdate = schema.lookupType('TripUpdate');
+
+export const FeedMessage = schema.lookupType('FeedMessage');
 
 /** Decodes a GTFS-Realtime message. Throws if `bytes` are malformed or not a full dataset. */
 export function decodeFeedMessage(bytes) {
-  const message = FeedMessage.decode(Buffer.from(bytes.buffer, bytes.byteOffset, bytes.length));
+  const message = FeedEnvelope.decode(Buffer.from(bytes.buffer, bytes.byteOffset, bytes.length));
   if (message.header.incrementality === DIFFERENTIAL) {
     throw new Error('incrementality DIFFERENTIAL is not supported');
   }
   return message;
+}
+
+/**
+ * Decodes the `tripUpdate` bytes of an entity, or returns null if they are malformed. Decoding one
+ * at a time keeps the objects short-lived, which is much cheaper for the garbage collector.
+ */
+export function decodeTripUpdate(bytes) {
+  try {
+    return TripUpdate.decode(bytes);
+  } catch {
+    return null;
+  }
 }
 
 /** An absent field reads as its default value, such as 0, so presence needs its own test. */

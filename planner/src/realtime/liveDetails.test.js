@@ -14,7 +14,7 @@ import {
   NOW,
 } from '../journeys/testing/exampleNetwork.js';
 import { getDepartureBoard } from '../stops/departures.js';
-import { decodeFeedMessage } from './feedMessage.js';
+import { decodeFeedMessage, decodeTripUpdate } from './feedMessage.js';
 
 const network = await loadExampleNetwork();
 const toMid = findFirstJourney(network, 'north', 'mid');
@@ -37,8 +37,13 @@ describe('decodeFeedMessage', () => {
   it('reads the tracks from field 1003', () => {
     const [header, extension] = ['0a050a03322e30', 'da3e061201351a0137'];
     const message = decodeFeedMessage(Buffer.from(`${header}120d1a0b1209${extension}`, 'hex'));
-    const { scheduledTrack, actualTrack } = message.entity[0].tripUpdate.stopTimeUpdate[0].dutch;
+    const tripUpdate = decodeTripUpdate(message.entity[0].tripUpdate);
+    const { scheduledTrack, actualTrack } = tripUpdate.stopTimeUpdate[0].dutch;
     assert.deepEqual([scheduledTrack, actualTrack], ['5', '7']);
+  });
+
+  it('reads a truncated trip update as null', () => {
+    assert.equal(decodeTripUpdate(Buffer.from('1209da', 'hex')), null);
   });
 
   it('refuses an empty response, which is not an empty feed', () => {

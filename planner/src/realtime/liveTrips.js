@@ -2,7 +2,13 @@ import { findLowerBound } from '../collections/binarySearch.js';
 import { NONE } from '../gtfs/constants.js';
 import { isTripRunning } from '../gtfs/serviceDays.js';
 import { createAddedTrip } from './addedTrips.js';
-import { hasField, readEpochSeconds, readVehicleAccess, TRIP_RELATIONSHIP } from './feedMessage.js';
+import {
+  decodeTripUpdate,
+  hasField,
+  readEpochSeconds,
+  readVehicleAccess,
+  TRIP_RELATIONSHIP,
+} from './feedMessage.js';
 import { getLiveTripKey } from './liveLookup.js';
 import { matchCall, matchTrip } from './matchTrip.js';
 import {
@@ -17,18 +23,22 @@ const CANCELLED_RELATIONSHIPS = [TRIP_RELATIONSHIP.cancelled, TRIP_RELATIONSHIP.
 // A position much older than its trip's times would make guidance wait for a frozen vehicle.
 const MAX_POSITION_LAG_SECONDS = 180;
 
-/** Lists one kind of entity, oldest first, so that newer information overwrites older. */
-function listEntities(messages, field) {
-  const entities = messages.flatMap(({ message, receivedAt }) => {
+/** Yields `{ body, updatedAt }` for each entity that has `field`. `body` is `decodeBody`'s result. */
+function* iterateEntities(messages, field, decodeBody = (body) => body) {
+  for (const { message, receivedAt } of messages) {
     const messageTime = readEpochSeconds(message.header, 'timestamp') ?? receivedAt;
-    return message.entity
-      .filter((entity) => !entity.isDeleted && entity[field]?.trip)
-      .map(({ [field]: body }) => ({
-        body,
-        updatedAt: Math.min(readEpochSeconds(body, 'timestamp') ?? messageTime, receivedAt),
-      }));
-  });
-  return entities.sort((first, second) => first.updatedAt - second.updatedAt);
+    for (const entity of message.entity) {
+      if (entity.isDeleted || !hasField(entity, field)) continue;
+      const body = decodeBody(entity[field]);
+      const reportedAt = readEpochSeconds(body, 'timestamp') ?? messageTime;
+      yield { body, updatedAt: Math.min(reportedAt, receivedAt) };
+    }
+  }
+}
+
+/** Oldest first, so that newer information overwrites older. */
+function sortByUpdateTime(items) {
+  return [...items].sort((first, second) => first.updatedAt - second.updatedAt);
 }
 
 function readTripUpdate(feed, tripUpdate, updatedAt) {
@@ -95,19 +105,22 @@ function delayContinuations(feed, tripsByKey) {
 
 /** Merges the trip updates and vehicle positions of `messages`: `[{ message, receivedAt }]`. */
 export function readLiveTrips(feed, messages) {
-  const tripsByKey = new Map();
+  const updatedTrips = [];
   let unmatchedCount = 0;
-  for (const { body, updatedAt } of listEntities(messages, 'tripUpdate')) {
-    const liveTrip = readTripUpdate(feed, body, updatedAt);
+  for (const { body, updatedAt } of iterateEntities(messages, 'tripUpdate', decodeTripUpdate)) {
+    const liveTrip = body?.trip ? readTripUpdate(feed, body, updatedAt) : null;
     if (liveTrip === null) {
       unmatchedCount += 1;
       continue;
     }
     liveTrip.accessible = readVehicleAccess(body.vehicle);
-    tripsByKey.set(getLiveTripKey(liveTrip), liveTrip);
+    updatedTrips.push(liveTrip);
   }
-  for (const entity of listEntities(messages, 'vehicle')) {
-    applyVehiclePosition(feed, tripsByKey, entity);
+  const tripsByKey = new Map(
+    sortByUpdateTime(updatedTrips).map((trip) => [getLiveTripKey(trip), trip]),
+  );
+  for (const entity of sortByUpdateTime(iterateEntities(messages, 'vehicle'))) {
+    if (entity.body.trip) applyVehiclePosition(feed, tripsByKey, entity);
   }
   delayContinuations(feed, tripsByKey);
   return { liveTrips: [...tripsByKey.values()], unmatchedCount };
